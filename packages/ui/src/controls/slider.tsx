@@ -1,0 +1,144 @@
+import NativeSlider from "@react-native-community/slider";
+import { XStack, YStack } from "tamagui";
+
+import { formatInterval } from "../format";
+import { playSelectionHaptic } from "../haptics";
+import { MinusIcon, PlusIcon } from "../icons";
+import { Text } from "../text";
+import { SIZE } from "../theme/sizes";
+import { useColors } from "../theme/use-colors";
+import { IconButton } from "./icon-button";
+
+interface SliderProps<Value> {
+  label: string;
+  value: Readonly<Value>;
+  onChange: (value: Value) => void;
+  min: number;
+  max: number;
+  step?: number;
+  formatValue?: (value: number) => string;
+}
+
+interface SliderTrackProps extends Omit<SliderProps<number>, "formatValue"> {
+  caption?: string;
+  lowerLimit?: number;
+  upperLimit?: number;
+}
+
+/** One thumb, with step buttons for values that are hard to reach by dragging. */
+function SliderTrack({
+  label,
+  caption,
+  value,
+  onChange,
+  min,
+  max,
+  step = 1,
+  lowerLimit = min,
+  upperLimit = max,
+}: SliderTrackProps) {
+  const colors = useColors();
+
+  function changeValue(rawValue: number) {
+    // The native slider reports single-precision floats.
+    const roundedValue = Number(rawValue.toFixed(4));
+    const nextValue = Math.min(Math.max(roundedValue, lowerLimit), upperLimit);
+    if (nextValue === value) return;
+    playSelectionHaptic();
+    onChange(nextValue);
+  }
+
+  return (
+    <XStack alignItems="center">
+      {caption ? (
+        <Text variant="caption" tone="muted" minWidth="$target">
+          {caption}
+        </Text>
+      ) : null}
+      <IconButton
+        icon={MinusIcon}
+        size="small"
+        label={`Decrease ${label}`}
+        isDisabled={value <= lowerLimit}
+        onPress={() => changeValue(value - step)}
+      />
+      <NativeSlider
+        aria-label={label}
+        aria-valuemin={min}
+        aria-valuemax={max}
+        aria-valuenow={value}
+        value={value}
+        onValueChange={changeValue}
+        minimumValue={min}
+        maximumValue={max}
+        lowerLimit={lowerLimit}
+        upperLimit={upperLimit}
+        step={step}
+        tapToSeek
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.border}
+        thumbTintColor={colors.accent}
+        style={{ flex: 1, height: SIZE.target }}
+      />
+      <IconButton
+        icon={PlusIcon}
+        size="small"
+        label={`Increase ${label}`}
+        isDisabled={value >= upperLimit}
+        onPress={() => changeValue(value + step)}
+      />
+    </XStack>
+  );
+}
+
+function SliderHeader({ label, valueText }: { label: string; valueText: string }) {
+  return (
+    <XStack justifyContent="space-between" flexWrap="wrap" columnGap="$md">
+      <Text variant="bodyStrong">{label}</Text>
+      <Text variant="bodyStrong" tone="accent" isTabular>
+        {valueText}
+      </Text>
+    </XStack>
+  );
+}
+
+export function Slider({ formatValue = String, ...props }: SliderProps<number>) {
+  return (
+    <YStack>
+      <SliderHeader label={props.label} valueText={formatValue(props.value)} />
+      <SliderTrack {...props} />
+    </YStack>
+  );
+}
+
+/** An inclusive range. The platform slider has one thumb, so each bound has its own track. */
+export function RangeSlider({
+  label,
+  value: [low, high],
+  onChange,
+  formatValue = String,
+  ...trackProps
+}: SliderProps<[number, number]>) {
+  const valueText = low === high ? formatValue(low) : formatInterval(low, high, formatValue);
+  return (
+    <YStack>
+      <SliderHeader label={label} valueText={valueText} />
+      <SliderTrack
+        {...trackProps}
+        label={`${label} from`}
+        caption="From"
+        value={low}
+        upperLimit={high}
+        onChange={(nextLow) => onChange([nextLow, high])}
+      />
+      <SliderTrack
+        {...trackProps}
+        label={`${label} to`}
+        caption="To"
+        value={high}
+        lowerLimit={low}
+        onChange={(nextHigh) => onChange([low, nextHigh])}
+      />
+    </YStack>
+  );
+}
