@@ -1,0 +1,134 @@
+import { scaleLinear } from "d3-scale";
+import { View } from "react-native";
+import Svg, { Circle, Line, Rect } from "react-native-svg";
+
+import { useColors } from "../theme/use-colors";
+import { ChartFrame } from "./chart-frame";
+import { ChartLabel, getLabelWidth, LABEL_HEIGHT } from "./chart-label";
+import { IntervalBand } from "./interval-band";
+import { separateLabels } from "./label-layout";
+
+const ZERO_LABEL = "No change";
+const REGULAR = { height: 30, thickness: 12, inset: 34 };
+const MINI = { width: 96, height: 28, thickness: 7, inset: 5 };
+const TRACK_THICKNESS = 4;
+
+interface Interval {
+  estimate: number;
+  low: number;
+  high: number;
+  /** Draws the interval in the accent color; otherwise it is gray. */
+  isEmphasized: boolean;
+}
+
+interface IntervalMarksProps extends Interval {
+  scale: (value: number) => number;
+  height: number;
+  thickness: number;
+}
+
+function IntervalMarks({
+  estimate,
+  low,
+  high,
+  isEmphasized,
+  scale,
+  height,
+  thickness,
+}: IntervalMarksProps) {
+  const colors = useColors();
+  const color = isEmphasized ? colors.accent : colors.muted;
+  const y = height / 2;
+  return (
+    <>
+      <Line
+        x1={scale(0)}
+        x2={scale(0)}
+        y1={0}
+        y2={height}
+        stroke={colors.muted}
+        strokeDasharray="3 3"
+      />
+      <IntervalBand
+        left={scale(low)}
+        right={scale(high)}
+        y={y}
+        thickness={thickness}
+        color={color}
+      />
+      <Circle cx={scale(estimate)} cy={y} r={thickness / 2 + 1.5} fill={color} />
+    </>
+  );
+}
+
+interface IntervalBarProps extends Interval {
+  formatValue: (value: number) => string;
+  summary: string;
+}
+
+function IntervalCanvas({
+  width,
+  formatValue,
+  ...interval
+}: Omit<IntervalBarProps, "summary"> & { width: number }) {
+  const colors = useColors();
+  const { estimate, low, high } = interval;
+  const { height, thickness, inset } = REGULAR;
+  const scale = scaleLinear(
+    [Math.min(0, low, estimate), Math.max(0, high, estimate)],
+    [inset, width - inset],
+  );
+  const [lowText, highText] = [formatValue(low), formatValue(high)];
+  const [lowX, highX] = separateLabels(
+    { x: scale(low), width: getLabelWidth(lowText) },
+    { x: scale(high), width: getLabelWidth(highText) },
+    width,
+  );
+  return (
+    <View style={{ paddingVertical: LABEL_HEIGHT }}>
+      <Svg width={width} height={height}>
+        <Rect
+          y={(height - TRACK_THICKNESS) / 2}
+          width={width}
+          height={TRACK_THICKNESS}
+          rx={TRACK_THICKNESS / 2}
+          fill={colors.border}
+        />
+        <IntervalMarks {...interval} scale={scale} height={height} thickness={thickness} />
+      </Svg>
+      <ChartLabel text={ZERO_LABEL} x={scale(0)} top={0} />
+      <ChartLabel text={lowText} x={lowX} top={LABEL_HEIGHT + height} />
+      <ChartLabel text={highText} x={highX} top={LABEL_HEIGHT + height} />
+    </View>
+  );
+}
+
+/** An estimate and its interval against zero, with both bounds labelled. */
+export function IntervalBar({ summary, ...props }: IntervalBarProps) {
+  return (
+    <ChartFrame summary={summary}>
+      {(width) => <IntervalCanvas width={width} {...props} />}
+    </ChartFrame>
+  );
+}
+
+interface MiniIntervalBarProps extends Interval {
+  summary: string;
+  /** The magnitude at either edge. Rows that pass the same value share one scale. */
+  extent?: number;
+}
+
+/** An unlabelled interval with zero at its center, for a table row. */
+export function MiniIntervalBar({ summary, extent, ...interval }: MiniIntervalBarProps) {
+  const { width, height, thickness, inset } = MINI;
+  const limit =
+    extent ?? Math.max(...[interval.estimate, interval.low, interval.high].map(Math.abs));
+  const scale = scaleLinear([-limit, limit], [inset, width - inset]).clamp(true);
+  return (
+    <View accessible role="img" aria-label={summary}>
+      <Svg width={width} height={height}>
+        <IntervalMarks {...interval} scale={scale} height={height} thickness={thickness} />
+      </Svg>
+    </View>
+  );
+}
