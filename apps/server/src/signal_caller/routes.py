@@ -1,0 +1,34 @@
+"""Every route of the API, and the OpenAPI document that describes them."""
+
+from fastapi import FastAPI
+
+from signal_caller.dataset.router import router as dataset_router
+from signal_caller.errors import ErrorResponse
+from signal_caller.health import router as health_router
+from signal_caller.scenario.router import router as scenario_router
+from signal_caller.usage.router import router as usage_router
+
+ROUTERS = [
+    dataset_router,
+    health_router,
+    scenario_router,
+    usage_router,
+]
+
+
+def create_routed_app() -> FastAPI:
+    """Create an app that has routes but no settings, which is enough to export OpenAPI."""
+    app = FastAPI(
+        title="Signal Caller",
+        version="1.0.0",
+        openapi_url=None,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: route.name,
+        responses={
+            "4XX": {"model": ErrorResponse, "description": "The request was refused."},
+            "5XX": {"model": ErrorResponse, "description": "The server or a service failed."},
+        },
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
