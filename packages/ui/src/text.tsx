@@ -18,6 +18,7 @@ export const Text = styled(TamaguiText, {
       choice: { fontFamily: "$semiBold", fontSize: 13, lineHeight: 17 },
       captionStrong: { fontFamily: "$bold", fontSize: 12, lineHeight: 17 },
       caption: { fontFamily: "$body", fontSize: 12, lineHeight: 17 },
+      footnote: { fontFamily: "$body", fontSize: 11, lineHeight: 16 },
       label: {
         fontFamily: "$bold",
         fontSize: 11,

@@ -1,5 +1,6 @@
 import { Text } from "../text";
 
+/** That of the `footnote` text variant. */
 const FONT_SIZE = 11;
 const MAX_FONT_SCALE = 1.3;
 /** An upper bound on Montserrat's mean advance width, as a fraction of the font size. */
@@ -24,14 +25,13 @@ export function ChartLabel({ text, x, top, align = "center" }: ChartLabelProps) 
   const width = getLabelWidth(text);
   return (
     <Text
-      variant="caption"
+      variant="footnote"
       tone="muted"
       position="absolute"
       top={top}
       left={align === "center" ? x - width / 2 : x - width}
       width={width}
       textAlign={align}
-      fontSize={FONT_SIZE}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
     >
       {text}

@@ -23,7 +23,7 @@ const SIZES = {
 } as const;
 
 // Buttons in a row share its free space, so that a long label does not wrap beside a short one.
-const FILL_STYLE = { flexGrow: 1, flexShrink: 1, minWidth: "36%" } as const;
+const FILL_STYLE = { flexGrow: 1, flexShrink: 1, minWidth: "34%" } as const;
 
 export interface ButtonProps {
   label: string;
@@ -67,7 +67,7 @@ export function Button({
         alignItems="center"
         justifyContent="center"
         gap="$sm"
-        paddingHorizontal="$lg"
+        paddingHorizontal={fill ? "$md" : 20}
         paddingVertical="$xs"
         borderRadius="$pill"
         backgroundColor={background}

@@ -1,0 +1,55 @@
+import type { ScenarioResult, ScenarioSpec } from "@signal-caller/api-client/schema";
+import { getTeamBackground, joinDetails, LogoMark, Text, XStack, YStack } from "@signal-caller/ui";
+
+import { DATA_CREDIT } from "../../results/data-credit";
+import { DataFreshness } from "../../results/data-freshness";
+import { ResultHero } from "../../results/result-hero";
+import { DifferenceCard } from "./difference-card";
+import { SideCards } from "./side-cards";
+import { formatEyebrow, formatSeasonType } from "./wording";
+
+interface ShareCardProps {
+  spec: ScenarioSpec;
+  result: ScenarioResult;
+}
+
+/** The shared image. It states its filters and sources, because it is read outside the app. */
+export function ShareCard({ spec, result }: ShareCardProps) {
+  const { teamColor } = result.player;
+  return (
+    <YStack backgroundColor="$background">
+      <XStack
+        alignItems="center"
+        gap="$sm"
+        paddingHorizontal={20}
+        paddingVertical={14}
+        backgroundColor={getTeamBackground(teamColor)}
+      >
+        <LogoMark size={26} />
+        <Text variant="button" tone="onTeam">
+          Signal Caller
+        </Text>
+      </XStack>
+      <ResultHero
+        teamColor={teamColor}
+        eyebrow={formatEyebrow(spec, result)}
+        headline={result.headline}
+      />
+      <YStack gap="$md" padding="$md">
+        <SideCards result={result} variant="brief" />
+        <DifferenceCard result={result} />
+        <YStack gap="$xxs">
+          {result.filterLabels.length > 0 && (
+            <Text variant="captionStrong" textAlign="center">
+              {`Filters: ${joinDetails(...result.filterLabels)}`}
+            </Text>
+          )}
+          <DataFreshness scope={formatSeasonType(spec)} freshness={result.freshness} />
+          <Text variant="footnote" tone="muted" textAlign="center">
+            {DATA_CREDIT}
+          </Text>
+        </YStack>
+      </YStack>
+    </YStack>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ScenarioResult, ScenarioSide, ScenarioSpec } from "@signal-caller/api-client/schema";
+import {
+  formatCount,
+  formatInterval,
+  formatNumber,
+  formatPValue,
+  formatSpan,
+  joinDetails,
+} from "@signal-caller/ui";
+
+export function formatEyebrow(
+  spec: ScenarioSpec,
+  { player, statLabel, isRate, unitLabel }: ScenarioResult,
+): string {
+  const stat = isRate ? `${statLabel} ${unitLabel}` : statLabel;
+  return joinDetails(player.position, player.team, formatSpan(spec.seasons), stat);
+}
+
+export function formatSeasonType({ includePlayoffs }: ScenarioSpec): string {
+  return includePlayoffs ? "Playoffs included" : "Regular season";
+}
+
+export function formatCohensD(cohensD: number): string {
+  return `Cohen’s d ${formatNumber(cohensD, 2)}`;
+}
+
+/** Lists the test statistics that exist; returns "" when none does. */
+export function formatTestStatistics({ pValue, cohensD, diffLo }: ScenarioResult): string {
+  return joinDetails(
+    pValue !== null && formatPValue(pValue),
+    cohensD !== null && formatCohensD(cohensD),
+    diffLo !== null && "90% range",
+  );
+}
+
+function describeSide({ label, n, mean, games }: ScenarioSide, decimalPlaces: number): string {
+  if (games.length === 0) return `${label}: no games.`;
+  const formatValue = (value: number | null) => formatNumber(value, decimalPlaces);
+  const values = games.map((game) => game.value);
+  const range = formatInterval(Math.min(...values), Math.max(...values), formatValue);
+  return `${label}: ${formatCount(n, "game")} from ${range}, average ${formatValue(mean)}.`;
+}
+
+/** Returns the spoken summary of the dot-per-game chart. */
+export function describeDistribution({
+  statLabel,
+  unitLabel,
+  sideA,
+  sideB,
+  decimalPlaces,
+}: ScenarioResult): string {
+  const sides = [sideA, sideB].map((side) => describeSide(side, decimalPlaces));
+  return [`Chart of ${statLabel} ${unitLabel}.`, ...sides].join(" ");
+}
+
+/** Returns the precision of single-game values: 0 for counts, such as targets. */
+export function getGameDecimalPlaces({ sideA, sideB, decimalPlaces }: ScenarioResult): number {
+  const isCount = [...sideA.games, ...sideB.games].every((game) => Number.isInteger(game.value));
+  return isCount ? 0 : decimalPlaces;
+}
