@@ -64,8 +64,14 @@ def settings(database_url):
 
 
 @pytest.fixture
-def app(settings):
-    app = create_app(settings)
+def verifiers():
+    """No store is configured unless a test package overrides this."""
+    return {}
+
+
+@pytest.fixture
+def app(settings, verifiers):
+    app = create_app(settings, verifiers)
     yield app
     app.state.engine.dispose()
 

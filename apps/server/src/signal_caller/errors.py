@@ -22,6 +22,7 @@ class ErrorCode(StrEnum):
     INVALID_MODEL = auto()
     SAVED_LIMIT_REACHED = auto()
     INVALID_RECEIPT = auto()
+    SUBSCRIPTION_INACTIVE = auto()
     RECEIPT_IN_USE = auto()
     PURCHASE_PENDING = auto()
     STORE_UNAVAILABLE = auto()

@@ -3,4 +3,4 @@
 from signal_caller.application import create_app
 from signal_caller.config import ApiSettings
 
-app = create_app(ApiSettings())
+app = create_app(ApiSettings(), verifiers={})

@@ -2,6 +2,8 @@
 
 from fastapi import FastAPI
 
+from signal_caller.account.router import router as account_router
+from signal_caller.auth.router import router as auth_router
 from signal_caller.dataset.router import router as dataset_router
 from signal_caller.errors import ErrorResponse
 from signal_caller.health import router as health_router
@@ -9,6 +11,8 @@ from signal_caller.scenario.router import router as scenario_router
 from signal_caller.usage.router import router as usage_router
 
 ROUTERS = [
+    account_router,
+    auth_router,
     dataset_router,
     health_router,
     scenario_router,
