@@ -30,3 +30,8 @@ def format_number(value: float, format_spec: str = "g") -> str:
 def lowercase_label(label: str) -> str:
     """Return `label` for use inside a sentence. An initial acronym such as PPR keeps its case."""
     return label if label[:2].isupper() else label[0].lower() + label[1:]
+
+
+def capitalize_first(text: str) -> str:
+    """Unlike `str.capitalize`, this keeps the case of the other letters."""
+    return text[:1].upper() + text[1:]

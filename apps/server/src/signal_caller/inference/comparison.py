@@ -14,7 +14,6 @@ from scipy import special
 
 RESAMPLE_COUNT = 2000
 CONFIDENCE_LEVEL = 0.90
-SEED = 0
 # Sums of decimal points differ in their last bits; rounding makes equal values compare equal.
 SIGNIFICANT_DECIMALS = 9
 
@@ -50,8 +49,9 @@ class Comparison:
 def compare_samples(values_a: ArrayLike, values_b: ArrayLike) -> Comparison:
     """The result depends only on the two multisets of values, not on their order."""
     sample_a, sample_b = _normalize_sample(values_a), _normalize_sample(values_b)
-    generator = np.random.default_rng(SEED)
-    means_a, means_b = _resample_means(sample_a, generator), _resample_means(sample_b, generator)
+    # Seeds follow the samples, not the sides, so that "home" and "away" get the same verdict.
+    seed_a, seed_b = (0, 1) if sample_a.tolist() <= sample_b.tolist() else (1, 0)
+    means_a, means_b = _resample_means(sample_a, seed_a), _resample_means(sample_b, seed_b)
     summary_a, summary_b = (
         _summarize_sample(sample_a, means_a),
         _summarize_sample(sample_b, means_b),
@@ -92,9 +92,10 @@ def _normalize_sample(values: ArrayLike) -> FloatArray:
     return np.sort(np.asarray(values, dtype=np.float64).round(SIGNIFICANT_DECIMALS))
 
 
-def _resample_means(sample: FloatArray, generator: np.random.Generator) -> FloatArray:
+def _resample_means(sample: FloatArray, seed: int) -> FloatArray:
     if sample.size == 0:
         return sample
+    generator = np.random.default_rng(seed)
     means: FloatArray = generator.choice(sample, (RESAMPLE_COUNT, sample.size)).mean(axis=1)
     return means
 

@@ -7,17 +7,14 @@ from sqlalchemy import ColumnElement, case
 
 from signal_caller.dataset.catalog.field_types import CategoricalField, Field, NumericField
 from signal_caller.dataset.catalog.fields import get_field
-from signal_caller.dataset.condition_wording import (
-    format_complement_label,
-    format_label,
-    format_phrase,
-)
+from signal_caller.dataset.condition_wording import format_label, format_phrase
 from signal_caller.dataset.conditions import (
     LevelCondition,
     parse_level_condition,
     parse_range_condition,
 )
 from signal_caller.dataset.observation_query import TeammateGameLog
+from signal_caller.dataset.range_wording import describe_range
 from signal_caller.dataset.schemas import FieldValue, PlayerSummary
 from signal_caller.dataset.snapshot import DatasetSnapshot
 from signal_caller.errors import InvalidParameterError
@@ -119,7 +116,7 @@ def _define_level_sides(
 def _define_range_sides(field: NumericField, values: list[FieldValue]) -> Sides:
     chosen = parse_range_condition(field, values, "splitValue")
     return Sides(
-        Side(format_complement_label(chosen), ~chosen.to_sql()),
+        Side(describe_range(chosen).complement_label, ~chosen.to_sql()),
         Side(format_label(chosen), chosen.to_sql()),
         phrase=format_phrase(chosen),
         field=field,

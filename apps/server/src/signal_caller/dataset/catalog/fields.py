@@ -57,7 +57,7 @@ GAME_FIELDS: list[Field] = [
     ),
     CategoricalField(
         id="surface",
-        label="Grass or turf",
+        label="Surface",
         group="surface",
         column=Game.surface,
         is_elite=False,
