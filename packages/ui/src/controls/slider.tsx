@@ -17,9 +17,11 @@ interface SliderProps<Value> {
   max: number;
   step?: number;
   formatValue?: (value: number) => string;
+  /** Replaces the formatted value in the header. */
+  valueText?: string;
 }
 
-interface SliderTrackProps extends Omit<SliderProps<number>, "formatValue"> {
+interface SliderTrackProps extends Omit<SliderProps<number>, "formatValue" | "valueText"> {
   caption?: string;
   lowerLimit?: number;
   upperLimit?: number;
@@ -102,10 +104,10 @@ function SliderHeader({ label, valueText }: { label: string; valueText: string }
   );
 }
 
-export function Slider({ formatValue = String, ...props }: SliderProps<number>) {
+export function Slider({ formatValue = String, valueText, ...props }: SliderProps<number>) {
   return (
     <YStack>
-      <SliderHeader label={props.label} valueText={formatValue(props.value)} />
+      <SliderHeader label={props.label} valueText={valueText ?? formatValue(props.value)} />
       <SliderTrack {...props} />
     </YStack>
   );
@@ -117,12 +119,13 @@ export function RangeSlider({
   value: [low, high],
   onChange,
   formatValue = String,
+  valueText,
   ...trackProps
 }: SliderProps<[number, number]>) {
-  const valueText = low === high ? formatValue(low) : formatInterval(low, high, formatValue);
+  const rangeText = low === high ? formatValue(low) : formatInterval(low, high, formatValue);
   return (
     <YStack>
-      <SliderHeader label={label} valueText={valueText} />
+      <SliderHeader label={label} valueText={valueText ?? rangeText} />
       <SliderTrack
         {...trackProps}
         label={`${label} from`}
