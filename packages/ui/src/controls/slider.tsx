@@ -36,15 +36,17 @@ function SliderTrack({
   min,
   max,
   step = 1,
-  lowerLimit = min,
-  upperLimit = max,
+  lowerLimit,
+  upperLimit,
 }: SliderTrackProps) {
   const colors = useColors();
+  const lowestValue = lowerLimit ?? min;
+  const highestValue = upperLimit ?? max;
 
   function changeValue(rawValue: number) {
     // The native slider reports single-precision floats.
     const roundedValue = Number(rawValue.toFixed(4));
-    const nextValue = Math.min(Math.max(roundedValue, lowerLimit), upperLimit);
+    const nextValue = Math.min(Math.max(roundedValue, lowestValue), highestValue);
     if (nextValue === value) return;
     playSelectionHaptic();
     onChange(nextValue);
@@ -61,7 +63,7 @@ function SliderTrack({
         icon={MinusIcon}
         size="small"
         label={`Decrease ${label}`}
-        isDisabled={value <= lowerLimit}
+        isDisabled={value <= lowestValue}
         onPress={() => changeValue(value - step)}
       />
       <NativeSlider
@@ -86,7 +88,7 @@ function SliderTrack({
         icon={PlusIcon}
         size="small"
         label={`Increase ${label}`}
-        isDisabled={value >= upperLimit}
+        isDisabled={value >= highestValue}
         onPress={() => changeValue(value + step)}
       />
     </XStack>

@@ -1,0 +1,1 @@
+export { ScenarioResultScreen as default } from "../../../components/scenario/result/scenario-result-screen";
