@@ -46,9 +46,23 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "day", name=op.f("pk_daily_usage")),
     )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("client_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(op.f("ix_sign_in_codes_client_hash"), "sign_in_codes", ["client_hash"])
+    op.create_index(op.f("ix_sign_in_codes_email_hash"), "sign_in_codes", ["email_hash"])
 
 
 def downgrade() -> None:
+    op.drop_table("sign_in_codes")
     op.drop_table("daily_usage")
     op.drop_table("counted_runs")
     op.drop_table("users")
