@@ -20,6 +20,7 @@ class ErrorCode(StrEnum):
     MAIL_UNAVAILABLE = auto()
     TOO_FEW_GAMES = auto()
     INVALID_MODEL = auto()
+    SERVER_BUSY = auto()
     SAVED_LIMIT_REACHED = auto()
     INVALID_RECEIPT = auto()
     SUBSCRIPTION_INACTIVE = auto()

@@ -3,6 +3,7 @@
 from fastapi import FastAPI
 
 from signal_caller.account.router import router as account_router
+from signal_caller.analyze.router import router as analyze_router
 from signal_caller.auth.router import router as auth_router
 from signal_caller.dataset.router import router as dataset_router
 from signal_caller.errors import ErrorResponse
@@ -11,6 +12,7 @@ from signal_caller.scenario.router import router as scenario_router
 from signal_caller.usage.router import router as usage_router
 
 ROUTERS = [
+    analyze_router,
     account_router,
     auth_router,
     dataset_router,

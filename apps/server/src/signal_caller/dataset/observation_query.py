@@ -103,6 +103,11 @@ def build_statement(query: ObservationQuery) -> Select[Any]:
     return games.add_columns(*stat_columns).order_by("player_id", "game_date")
 
 
+def build_game_count_statement(query: ObservationQuery) -> Select[int]:
+    """Count the player-games of `query`, excluded ones included, without reading any play."""
+    return select(func.count()).select_from(_select_games(query).subquery())
+
+
 def _select_games(query: ObservationQuery) -> Select[Any]:
     game_filters = [item for item in query.filters if item.field.granularity == "game"]
     game_fields = [item for item in query.fields if item.granularity == "game"]

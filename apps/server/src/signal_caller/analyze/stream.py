@@ -1,0 +1,73 @@
+"""Runs an analysis in worker threads and reports it as server-sent events."""
+
+import logging
+from collections.abc import AsyncIterator
+from dataclasses import dataclass
+
+from anyio import to_thread
+from fastapi import Request
+from pydantic import BaseModel
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm import Session, sessionmaker
+from sse_starlette import ServerSentEvent
+
+from signal_caller.analyze.concurrency import acquire_analysis_slot
+from signal_caller.analyze.question import AnalysisQuestion
+from signal_caller.analyze.schemas import AnalysisStep
+from signal_caller.analyze.service import FitAnalysis, load_design
+from signal_caller.errors import ApiError, ErrorCode, ErrorResponse
+from signal_caller.usage.quota import RunRequest, count_run
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class AnalysisStream:
+    request: Request
+    session_factory: sessionmaker[Session]
+    run: RunRequest
+    question: AnalysisQuestion
+    fit_analysis: FitAnalysis
+
+    async def generate_events(self) -> AsyncIterator[ServerSentEvent]:
+        try:
+            async with acquire_analysis_slot(self.question):
+                design = await to_thread.run_sync(load_design, self.session_factory, self.question)
+                step = AnalysisStep(
+                    step="dataLoaded", n=len(design.response), coefficient_count=len(design.terms)
+                )
+                yield _build_event("step", step)
+                result = await to_thread.run_sync(self.fit_analysis, self.question, design)
+                # The slot bounds memory, so a slow reader must not keep the design alive.
+                del design
+            yield _build_event("step", step.model_copy(update={"step": "modelFit"}))
+
+            # A disconnect does not interrupt a worker thread.
+            if await self.request.is_disconnected():
+                return
+            await to_thread.run_sync(self._count_run)
+        except Exception as error:
+            # The 200 status has been sent, so raising would only truncate the response.
+            yield _build_event("error", _report_error(error))
+            return
+
+        for coefficient in result.coefficients:
+            yield _build_event("coef", coefficient)
+        yield _build_event("done", result)
+
+    def _count_run(self) -> None:
+        with self.session_factory() as session:
+            count_run(session, self.run)
+
+
+def _build_event(name: str, payload: BaseModel) -> ServerSentEvent:
+    return ServerSentEvent(payload.model_dump_json(), event=name)
+
+
+def _report_error(error: Exception) -> ErrorResponse:
+    if isinstance(error, ApiError):
+        return error.to_response()
+    logger.error("Analysis failed", exc_info=error)
+    is_database_error = isinstance(error, OperationalError)
+    code = ErrorCode.DATABASE_UNAVAILABLE if is_database_error else ErrorCode.INTERNAL_ERROR
+    return ErrorResponse(code=code, message="The analysis failed and was not counted.")
