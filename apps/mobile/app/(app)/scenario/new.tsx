@@ -1,0 +1,1 @@
+export { ScenarioBuilderScreen as default } from "../../../components/scenario/builder/scenario-builder-screen";

@@ -1,0 +1,97 @@
+import { type PlayerScope, usePlayerLevels } from "@signal-caller/api-client/players";
+import type { CatalogCategoricalField } from "@signal-caller/api-client/schema";
+import {
+  Chip,
+  ChipGroup,
+  formatCount,
+  joinDetails,
+  SearchIcon,
+  SIZE,
+  Skeleton,
+  Text,
+} from "@signal-caller/ui";
+import { useState } from "react";
+
+import type { FieldValue } from "../../lib/filters/catalog";
+import {
+  appendSelectedLevels,
+  getChipOptions,
+  hasPlayerLevels,
+  type LevelOption,
+  toggleValue,
+} from "../../lib/filters/levels";
+import { QueryBoundary } from "../shell/query-boundary";
+import { LevelListModal } from "./level-list-modal";
+
+interface SelectionProps {
+  field: CatalogCategoricalField;
+  values: FieldValue[];
+  onChange: (values: FieldValue[]) => void;
+}
+
+function getAccessibleName({ label, gameCount }: LevelOption): string {
+  return gameCount === undefined ? label : `${label}, ${formatCount(gameCount, "game")}`;
+}
+
+function LevelChips({
+  field,
+  options,
+  values,
+  onChange,
+}: SelectionProps & { options: LevelOption[] }) {
+  const [isListOpen, setIsListOpen] = useState(false);
+  const chipOptions = getChipOptions(options, values);
+  const toggleLevel = (value: FieldValue) => onChange(toggleValue(values, value));
+
+  if (options.length === 0) {
+    return <Text tone="muted">He has no games in these seasons.</Text>;
+  }
+  return (
+    <>
+      <ChipGroup label={field.label}>
+        {chipOptions.map((option) => (
+          <Chip
+            key={String(option.value)}
+            role="checkbox"
+            label={joinDetails(option.label, option.gameCount?.toString())}
+            accessibleName={getAccessibleName(option)}
+            isSelected={values.includes(option.value)}
+            onPress={() => toggleLevel(option.value)}
+          />
+        ))}
+        {chipOptions.length < options.length && (
+          <Chip
+            icon={SearchIcon}
+            label={`All ${options.length}`}
+            accessibleName={`${field.label}: all ${options.length}`}
+            onPress={() => setIsListOpen(true)}
+          />
+        )}
+      </ChipGroup>
+      <LevelListModal
+        isOpen={isListOpen}
+        onClose={() => setIsListOpen(false)}
+        title={field.label}
+        options={options}
+        values={values}
+        onToggle={toggleLevel}
+      />
+    </>
+  );
+}
+
+/** Selects any number of levels. Teams and quarterbacks are narrowed to the games of `scope`. */
+export function LevelSelect({ scope, ...props }: SelectionProps & { scope: PlayerScope | null }) {
+  const { field, values } = props;
+  const levelScope = hasPlayerLevels(field) ? scope : null;
+  const levelsQuery = usePlayerLevels(levelScope, field.id);
+
+  if (levelScope === null) {
+    return <LevelChips options={field.levels} {...props} />;
+  }
+  return (
+    <QueryBoundary query={levelsQuery} skeleton={<Skeleton height={SIZE.target} />}>
+      {(levels) => <LevelChips options={appendSelectedLevels(levels, field, values)} {...props} />}
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,21 @@
+import type { PlayerSummary } from "@signal-caller/api-client/schema";
+import { Avatar, joinDetails, ListRow, type ListRowProps } from "@signal-caller/ui";
+
+interface PlayerRowProps extends Omit<ListRowProps, "title" | "leading"> {
+  player: PlayerSummary;
+}
+
+export function formatPlayerDetails(player: PlayerSummary): string {
+  return joinDetails(player.position, player.team);
+}
+
+export function PlayerRow({ player, ...rowProps }: PlayerRowProps) {
+  return (
+    <ListRow
+      leading={<Avatar name={player.name} color={player.teamColor} />}
+      title={player.name}
+      subtitle={formatPlayerDetails(player)}
+      {...rowProps}
+    />
+  );
+}

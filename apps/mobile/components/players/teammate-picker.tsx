@@ -1,0 +1,123 @@
+import { type PlayerScope, useTeammates } from "@signal-caller/api-client/players";
+import type { PlayerSummary, Teammate } from "@signal-caller/api-client/schema";
+import {
+  EmptyState,
+  formatCount,
+  formatSpan,
+  joinDetails,
+  Notice,
+  SearchXIcon,
+  Text,
+  VirtualList,
+  YStack,
+} from "@signal-caller/ui";
+
+import { isNameMatch } from "../../lib/players/name-match";
+import { hasGamesOnBothSides } from "../../lib/players/teammates";
+import { QueryBoundary } from "../shell/query-boundary";
+import { formatPlayerDetails, PlayerRow } from "./player-row";
+import { SearchModal, SearchSkeleton } from "./search-modal";
+
+function TeammateRow({ teammate, onPress }: { teammate: Teammate; onPress: () => void }) {
+  const { name, gamesWith, gamesWithout } = teammate;
+  const gameCounts = `${formatCount(gamesWithout, "game")} without, ${gamesWith} with`;
+  return (
+    <PlayerRow
+      player={teammate}
+      accessibleName={`${name}, ${formatPlayerDetails(teammate)}, ${gameCounts}`}
+      onPress={onPress}
+      trailing={
+        <YStack alignItems="flex-end" gap="$xxs">
+          <Text variant="bodyStrong" tone={gamesWithout > 0 ? "sideB" : "muted"} isTabular>
+            {gamesWithout} without
+          </Text>
+          <Text variant="caption" tone="muted" isTabular>
+            {gamesWith} with
+          </Text>
+        </YStack>
+      }
+    />
+  );
+}
+
+interface TeammateListProps {
+  teammates: Teammate[];
+  seasonSpan: string;
+  searchText: string;
+  onSelect: (teammate: Teammate) => void;
+}
+
+function TeammateList({ teammates, seasonSpan, searchText, onSelect }: TeammateListProps) {
+  const matches = teammates.filter(({ name }) => isNameMatch(name, searchText));
+  const isNobodyComparable = matches.length > 0 && !teammates.some(hasGamesOnBothSides);
+  return (
+    <VirtualList
+      sections={[
+        {
+          title: joinDetails("Missed games", seasonSpan),
+          data: matches.filter(hasGamesOnBothSides),
+        },
+        { title: "Never missed a game", data: matches.filter((item) => item.gamesWithout === 0) },
+        { title: "Never played together", data: matches.filter((item) => item.gamesWith === 0) },
+      ]}
+      getKey={(teammate) => teammate.id}
+      renderItem={(teammate) => (
+        <TeammateRow teammate={teammate} onPress={() => onSelect(teammate)} />
+      )}
+      header={
+        isNobodyComparable && (
+          <Notice
+            title="Nobody missed a game"
+            message={`There’s nothing to compare in ${seasonSpan}. Add more seasons, or try a split.`}
+          />
+        )
+      }
+      empty={
+        <EmptyState
+          icon={SearchXIcon}
+          title="No teammates found"
+          message={`Only his teammates from ${seasonSpan} are listed. Add more seasons to see others.`}
+        />
+      }
+    />
+  );
+}
+
+interface TeammatePickerProps {
+  isOpen: boolean;
+  onClose: () => void;
+  player: PlayerSummary;
+  scope: PlayerScope;
+  onSelect: (teammate: Teammate) => void;
+}
+
+export function TeammatePicker({ isOpen, onClose, player, scope, onSelect }: TeammatePickerProps) {
+  const teammatesQuery = useTeammates(scope);
+
+  function selectTeammate(teammate: Teammate) {
+    onSelect(teammate);
+    onClose();
+  }
+
+  return (
+    <SearchModal
+      isOpen={isOpen}
+      onClose={onClose}
+      title="Pick a teammate"
+      searchLabel={`Search ${player.shortName}’s teammates`}
+    >
+      {(searchText) => (
+        <QueryBoundary query={teammatesQuery} skeleton={<SearchSkeleton />}>
+          {(teammates) => (
+            <TeammateList
+              teammates={teammates}
+              seasonSpan={formatSpan(scope.seasons)}
+              searchText={searchText}
+              onSelect={selectTeammate}
+            />
+          )}
+        </QueryBoundary>
+      )}
+    </SearchModal>
+  );
+}

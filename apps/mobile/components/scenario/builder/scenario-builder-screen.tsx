@@ -1,0 +1,71 @@
+import { useCatalog } from "@signal-caller/api-client/catalog";
+import type { Catalog } from "@signal-caller/api-client/schema";
+import { Notice, TextLink } from "@signal-caller/ui";
+
+import { getErrorMessage } from "../../../lib/api/error-message";
+import {
+  clearScenarioDraft,
+  useHasScenarioDraft,
+  useScenarioDraftRevision,
+} from "../../../lib/scenario/draft-store";
+import { useScenarioForm } from "../../../lib/scenario/use-scenario-form";
+import { useScenarioRun } from "../../../lib/scenario/use-scenario-run";
+import { AppScreen } from "../../shell/app-screen";
+import { QueryBoundary } from "../../shell/query-boundary";
+import { RunButton } from "../../shell/run-button";
+import { BuilderFields } from "./builder-fields";
+import { FooterHint } from "./footer-hint";
+import { GameCountPreview } from "./game-count-preview";
+
+const TITLE = "New Scenario";
+
+function ScenarioBuilder({ catalog }: { catalog: Catalog }) {
+  const { form, draft, spec, issue } = useScenarioForm(catalog);
+  const { startRun, isRunning, retryableError } = useScenarioRun(spec);
+  const hasDraft = useHasScenarioDraft();
+
+  const footer = (
+    <>
+      {issue && (
+        <FooterHint message={issue.message} tone={issue.code === "custom" ? "warning" : "muted"} />
+      )}
+      {retryableError && <Notice variant="error" message={getErrorMessage(retryableError)} />}
+      {spec && !retryableError && <GameCountPreview key={spec.mode} spec={spec} />}
+      <RunButton
+        kind="scenario"
+        label={retryableError ? "Try again" : undefined}
+        isRetry={retryableError !== null}
+        isRunning={isRunning}
+        disabled={!spec}
+        onPress={() => void form.handleSubmit(startRun)()}
+      />
+    </>
+  );
+
+  return (
+    <AppScreen
+      title={TITLE}
+      navigation="back"
+      headerRight={
+        hasDraft && <TextLink label="Clear" isDisabled={isRunning} onPress={clearScenarioDraft} />
+      }
+      footer={footer}
+    >
+      <BuilderFields catalog={catalog} form={form} draft={draft} />
+    </AppScreen>
+  );
+}
+
+export function ScenarioBuilderScreen() {
+  const catalogQuery = useCatalog();
+  const draftRevision = useScenarioDraftRevision();
+
+  if (catalogQuery.data) {
+    return <ScenarioBuilder key={draftRevision} catalog={catalogQuery.data} />;
+  }
+  return (
+    <AppScreen title={TITLE} navigation="back">
+      <QueryBoundary query={catalogQuery}>{() => null}</QueryBoundary>
+    </AppScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import { GitCompareArrowsIcon, ListCard, ListRow } from "@signal-caller/ui";
+import { useState } from "react";
+
+import { findSplitField } from "../../../lib/scenario/draft";
+import { createDefaultSplit, formatSplit } from "../../../lib/scenario/split";
+import { GROUP_ICONS } from "../../filters/group-icons";
+import { IconAvatar } from "../../players/icon-avatar";
+import { SplitEditor } from "./split-editor";
+import { SplitPicker, type SplitProps } from "./split-picker";
+import { Suggestions } from "./suggestions";
+
+function EmptySplitRow({
+  catalog,
+  draft,
+  onChange,
+  onPress,
+}: SplitProps & { onPress: () => void }) {
+  const context = { player: draft.player, seasons: draft.games.seasons };
+  return (
+    <>
+      <ListRow
+        leading={<IconAvatar icon={GitCompareArrowsIcon} isHighlighted />}
+        title="Pick a split"
+        subtitle="Venue, weather, score and more"
+        accessibleName="Pick a split"
+        onPress={onPress}
+      />
+      <Suggestions
+        label="Suggested splits"
+        items={catalog.fields}
+        getLabel={(field) => field.label}
+        onSelect={(field) => onChange(createDefaultSplit(field, context))}
+      />
+    </>
+  );
+}
+
+export function SplitField(props: SplitProps) {
+  const { catalog, draft, onChange } = props;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const field = findSplitField(catalog, draft);
+  const values = draft.split?.values ?? [];
+  const openPicker = () => setIsPickerOpen(true);
+
+  return (
+    <>
+      {field ? (
+        <ListCard>
+          <ListRow
+            leading={<IconAvatar icon={GROUP_ICONS[field.group]} isHighlighted={false} />}
+            title={field.label}
+            subtitle={formatSplit(field, values)}
+            accessibleName={`Split: ${field.label}, ${formatSplit(field, values)}`}
+            onPress={openPicker}
+          />
+          <SplitEditor
+            key={field.id}
+            draft={draft}
+            field={field}
+            values={values}
+            onChange={(nextValues) => onChange({ fieldId: field.id, values: nextValues })}
+          />
+        </ListCard>
+      ) : (
+        <ListCard>
+          <EmptySplitRow onPress={openPicker} {...props} />
+        </ListCard>
+      )}
+      <SplitPicker isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} {...props} />
+    </>
+  );
+}
