@@ -1,0 +1,15 @@
+import { useCatalog } from "@signal-caller/api-client/catalog";
+import { Stack } from "expo-router";
+
+import { useSessionRefresh } from "../../lib/session/use-session-refresh";
+
+// A screen that a link opens gets Home beneath it, so that Android's back button stays in the app.
+export const unstable_settings = { anchor: "(drawer)" };
+
+export default function SignedInLayout() {
+  useSessionRefresh();
+  // Loaded before a builder needs it, so that the builders also open offline.
+  useCatalog();
+
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

@@ -1,0 +1,97 @@
+import { hasErrorCode } from "@signal-caller/api-client/errors";
+import { Button, CodeField, FieldError, Text, TextLink, useToast } from "@signal-caller/ui";
+import { useEffect, useState } from "react";
+import { BackHandler } from "react-native";
+
+import { getErrorMessage } from "../../lib/api/error-message";
+import { useCountdown } from "../../lib/auth/use-countdown";
+import { useSendCode } from "../../lib/auth/use-send-code";
+import { useVerifyCode } from "../../lib/auth/use-verify-code";
+import { SignInLayout } from "./sign-in-layout";
+
+const CODE_LENGTH = 6;
+const RESEND_INTERVAL_SECONDS = 30;
+
+interface CodeStepProps {
+  email: string;
+  onChangeEmail: () => void;
+}
+
+export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
+  const [code, setCode] = useState("");
+  const showToast = useToast();
+  const { remainingSeconds, restart } = useCountdown(RESEND_INTERVAL_SECONDS);
+  const verifyCode = useVerifyCode(email);
+  const resendCode = useSendCode(() => {
+    setCode("");
+    verifyCode.reset();
+    restart();
+    showToast("New code sent", "success");
+  });
+  const canRetry = verifyCode.isError && !hasErrorCode(verifyCode.error, "invalid_code");
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onChangeEmail();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onChangeEmail]);
+
+  function handleChangeCode(digits: string) {
+    setCode(digits);
+    if (digits.length === CODE_LENGTH) {
+      verifyCode.mutate(digits);
+    } else {
+      verifyCode.reset();
+    }
+  }
+
+  const footer = (
+    <>
+      {resendCode.isError && <FieldError message={getErrorMessage(resendCode.error)} />}
+      {verifyCode.isPending || canRetry ? (
+        <Button
+          label={canRetry ? "Try again" : "Signing in"}
+          onPress={() => verifyCode.mutate(code)}
+          isLoading={verifyCode.isPending}
+        />
+      ) : (
+        <Button
+          label={
+            remainingSeconds > 0 ? `Send a new code in ${remainingSeconds}s` : "Send a new code"
+          }
+          onPress={() => resendCode.mutate(email)}
+          isLoading={resendCode.isPending}
+          isDisabled={remainingSeconds > 0}
+        />
+      )}
+      <TextLink tone="muted" label="Use a different e-mail" onPress={onChangeEmail} />
+    </>
+  );
+
+  return (
+    <SignInLayout
+      title="Check your e-mail"
+      description={
+        <>
+          Enter the six-digit code we sent to{"\n"}
+          <Text variant="bodyStrong">{email}</Text>
+        </>
+      }
+      footer={footer}
+    >
+      <CodeField
+        autoFocus
+        label="Six-digit code"
+        length={CODE_LENGTH}
+        value={code}
+        onChangeText={handleChangeCode}
+        error={verifyCode.isError ? getErrorMessage(verifyCode.error) : undefined}
+      />
+      <Text variant="caption" tone="muted">
+        The code works for 10 minutes. Can’t find it? Check your spam folder.
+      </Text>
+    </SignInLayout>
+  );
+}

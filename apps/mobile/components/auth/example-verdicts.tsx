@@ -1,0 +1,38 @@
+import { ListCard, ListRow, MiniIntervalBar, Section } from "@signal-caller/ui";
+
+import { VerdictBadge } from "../results/verdict-badge";
+
+const EXTENT = 9;
+
+const EXAMPLES = [
+  {
+    question: "Better without the WR1?",
+    verdict: "Clear effect",
+    interval: { estimate: 5.5, low: 2.5, high: 8.5, summary: "The likely range is above zero." },
+  },
+  {
+    question: "Worse on Thursdays?",
+    verdict: "Probably noise",
+    interval: { estimate: -1.5, low: -7, high: 4, summary: "The likely range includes zero." },
+  },
+] as const;
+
+/** Illustrates the app's answers for someone who has not signed in yet. */
+export function ExampleVerdicts() {
+  return (
+    <Section label="Answers like these">
+      <ListCard>
+        {EXAMPLES.map(({ question, verdict, interval }) => (
+          <ListRow
+            key={question}
+            title={question}
+            subtitle={<VerdictBadge verdict={verdict} />}
+            trailing={
+              <MiniIntervalBar {...interval} extent={EXTENT} isEmphasized={interval.low > 0} />
+            }
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,38 @@
+import { useCatalog } from "@signal-caller/api-client/catalog";
+import { Text } from "@signal-caller/ui";
+
+import { queryClient } from "../../lib/api/query-client";
+import { useIsElite } from "../../lib/session/session-store";
+import { refreshSession } from "../../lib/session/use-session-refresh";
+import { AppScreen } from "../shell/app-screen";
+import { PlanBadge } from "../shell/plan-badge";
+import { ToolCards } from "./tool-cards";
+import { UpgradeCard } from "./upgrade-card";
+import { UsageCard } from "./usage-card";
+
+async function refreshHome(): Promise<void> {
+  await Promise.all([refreshSession(), queryClient.invalidateQueries()]);
+}
+
+export function HomeScreen() {
+  const isElite = useIsElite();
+  const catalog = useCatalog().data;
+
+  return (
+    <AppScreen
+      title="Signal Caller"
+      navigation="menu"
+      headerRight={<PlanBadge />}
+      onRefresh={refreshHome}
+    >
+      <ToolCards />
+      <UsageCard />
+      {!isElite && <UpgradeCard />}
+      {catalog && (
+        <Text variant="caption" tone="muted" textAlign="center" paddingTop="$xs">
+          {catalog.freshness.label}
+        </Text>
+      )}
+    </AppScreen>
+  );
+}

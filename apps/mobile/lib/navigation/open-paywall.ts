@@ -1,0 +1,9 @@
+import { router } from "expo-router";
+
+export const PAYWALL_REASONS = ["upgrade", "filters", "save", "limit"] as const;
+
+export type PaywallReason = (typeof PAYWALL_REASONS)[number];
+
+export function openPaywall(reason: PaywallReason): void {
+  router.navigate({ pathname: "/paywall", params: { reason } });
+}

@@ -1,0 +1,18 @@
+import type { ImageSharing } from "@signal-caller/mobile/lib/adapters/adapters";
+import renderToCanvas from "html2canvas-pro";
+
+const PIXEL_RATIO = 3;
+
+/** Downloads the image that a phone would pass to its share sheet. */
+export const downloadImageSharing: ImageSharing = {
+  async shareView(view) {
+    if (!(view instanceof HTMLElement)) {
+      throw new TypeError("view must be a mounted react-native-web View");
+    }
+    const canvas = await renderToCanvas(view, { scale: PIXEL_RATIO, logging: false });
+    const link = document.createElement("a");
+    link.download = "signal-caller.png";
+    link.href = canvas.toDataURL("image/png");
+    link.click();
+  },
+};

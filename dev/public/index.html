@@ -1,0 +1,31 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Signal Caller</title>
+    <style>
+      html,
+      body {
+        height: 100%;
+        overflow: hidden;
+      }
+      /* A phone-sized column, also in a wide window. */
+      #root {
+        display: flex;
+        height: 100%;
+        max-width: 430px;
+        margin: 0 auto;
+        overflow: clip;
+      }
+      /* The native drawer takes its closed content out of the focus order; the web one does not. */
+      nav[aria-hidden="true"] {
+        visibility: hidden;
+        transition: visibility 0s 0.3s;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,39 @@
+import path from "node:path";
+
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, type Page } from "@playwright/test";
+
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, "../../screenshots");
+const FAILING_IMPACTS = new Set(["serious", "critical"]);
+
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await saveSettledScreenshot(page, path.join(OUTPUT_DIRECTORY, `${name}.png`));
+  expect.soft(await findViolations(page), `accessibility violations in ${name}`).toEqual([]);
+}
+
+/** Repeats the screenshot until two in a row are equal, which outlasts scripted animations. */
+async function saveSettledScreenshot(page: Page, filePath: string): Promise<void> {
+  let previousImage: Buffer | undefined;
+  async function hasSettled() {
+    const image = await page.screenshot({ path: filePath, animations: "disabled" });
+    const isUnchanged = previousImage?.equals(image);
+    previousImage = image;
+    return isUnchanged;
+  }
+  await expect
+    .poll(hasSettled, { message: "the screen stops changing", intervals: [100] })
+    .toBe(true);
+}
+
+async function findViolations(page: Page): Promise<string[]> {
+  // Legacy mode runs axe in the page itself; the default mode only adds cross-origin frames.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"] })
+    // This rule is about desktop keyboards. A phone's scroll views scroll by touch and screen reader.
+    .disableRules("scrollable-region-focusable")
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact && FAILING_IMPACTS.has(impact))
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+}

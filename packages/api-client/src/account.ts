@@ -1,0 +1,7 @@
+import { apiClient } from "./client";
+import type { Account } from "./schema";
+
+export async function getAccount(): Promise<Account> {
+  const response = await apiClient.get<Account>("/account");
+  return response.data;
+}

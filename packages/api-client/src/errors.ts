@@ -1,0 +1,23 @@
+import type { ErrorCode } from "./schema";
+
+/** Failures that the client detects itself, without an error body from the server. */
+type ClientErrorCode = "network_error" | "timeout" | "connection_lost" | "unexpected_response";
+
+export type ApiErrorCode = ErrorCode | ClientErrorCode;
+
+export class ApiError extends Error {
+  override readonly name = "ApiError";
+  readonly code: ApiErrorCode;
+  /** The HTTP status, or null when the failure was not an HTTP error response. */
+  readonly status: number | null;
+
+  constructor(code: ApiErrorCode, message: string, status: number | null = null) {
+    super(message);
+    this.code = code;
+    this.status = status;
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}
