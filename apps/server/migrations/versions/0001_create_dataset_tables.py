@@ -21,6 +21,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_dataset_version")),
     )
     op.create_table(
+        "imported_seasons",
+        sa.Column("season", sa.SmallInteger(), autoincrement=False, nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=False),
+        sa.Column("source_player_ids", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_last_week_complete", sa.Boolean(), nullable=False),
+        sa.Column("waiting_games", sa.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("season", name=op.f("pk_imported_seasons")),
+    )
+    op.create_table(
+        "season_players",
+        sa.Column("season", sa.SmallInteger(), nullable=False),
+        sa.Column("player_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("position", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("season", "player_id", name=op.f("pk_season_players")),
+    )
+    op.create_table(
         "games",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("season", sa.SmallInteger(), nullable=False),
@@ -161,4 +178,6 @@ def downgrade() -> None:
     op.drop_table("play_logs")
     op.drop_index(op.f("ix_games_season"), table_name="games")
     op.drop_table("games")
+    op.drop_table("season_players")
+    op.drop_table("imported_seasons")
     op.drop_table("dataset_version")

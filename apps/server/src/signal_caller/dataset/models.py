@@ -7,7 +7,7 @@ from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from sqlalchemy import Index, SmallInteger, Text
+from sqlalchemy import ARRAY, Index, SmallInteger, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from signal_caller.database import Base
@@ -31,6 +31,31 @@ class DatasetVersion(Base):
     is_last_week_complete: Mapped[bool]
     last_play_season: Mapped[SmallInt | None]
     last_play_week: Mapped[SmallInt | None]
+
+
+class ImportedSeason(Base):
+    """What the importer needs to know about a season without reading its files again."""
+
+    __tablename__ = "imported_seasons"
+
+    season: Mapped[SmallInt] = mapped_column(primary_key=True, autoincrement=False)
+    fingerprint: Mapped[str]
+    # The ids whose rows in the players file are part of `fingerprint`.
+    source_player_ids: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    is_last_week_complete: Mapped[bool]
+    # Lines of the import report.
+    waiting_games: Mapped[list[str]] = mapped_column(ARRAY(Text))
+
+
+class SeasonPlayer(Base):
+    """A player's name and position in one season, for when the players file gives none."""
+
+    __tablename__ = "season_players"
+
+    season: Mapped[SmallInt] = mapped_column(primary_key=True)
+    player_id: Mapped[str] = mapped_column(primary_key=True)
+    name: Mapped[str]
+    position: Mapped[Position] = mapped_column(Text)
 
 
 class Player(Base):
