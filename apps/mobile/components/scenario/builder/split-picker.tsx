@@ -1,6 +1,6 @@
 import { usePlayerLevels } from "@signal-caller/api-client/players";
 import type { Catalog, PlayerLevel } from "@signal-caller/api-client/schema";
-import { formatSpan, FullScreenModal, ListRow, VirtualList } from "@signal-caller/ui";
+import { formatSpan, FullScreenModal, ListCard, ListRow, Section } from "@signal-caller/ui";
 
 import type { NumberRange } from "../../../lib/filters/bounds";
 import { type CatalogField, getGranularityConflict } from "../../../lib/filters/catalog";
@@ -72,17 +72,23 @@ export function SplitPicker({ isOpen, onClose, catalog, draft, onChange }: Split
       onClose={onClose}
       title="Pick a split"
       banner={<OfflineBanner />}
+      scrollable
     >
-      <VirtualList
-        sections={getSplitGroups(catalog).map(({ label, fields }) => ({
-          title: label,
-          data: fields,
-        }))}
-        getKey={(field) => field.id}
-        renderItem={(field) => (
-          <SplitOption catalog={catalog} draft={draft} field={field} onChange={selectSplit} />
-        )}
-      />
+      {getSplitGroups(catalog).map((group) => (
+        <Section key={group.id} label={group.label}>
+          <ListCard>
+            {group.fields.map((field) => (
+              <SplitOption
+                key={field.id}
+                catalog={catalog}
+                draft={draft}
+                field={field}
+                onChange={selectSplit}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      ))}
     </FullScreenModal>
   );
 }
