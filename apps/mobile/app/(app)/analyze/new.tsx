@@ -1,0 +1,1 @@
+export { AnalysisBuilderScreen as default } from "../../../components/analyze/builder/analysis-builder-screen";

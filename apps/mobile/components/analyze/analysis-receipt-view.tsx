@@ -1,0 +1,52 @@
+import type { AnalysisResult, AnalysisSpec } from "@signal-caller/api-client/schema";
+import { formatCount, formatSpan, joinDetails, Notice } from "@signal-caller/ui";
+
+import { DataFreshness } from "../results/data-freshness";
+import { ResultLayout, type ResultViewProps } from "../results/result-layout";
+import { SampleCard } from "../results/sample-card";
+import { DiagnosticsSection } from "./receipt/diagnostics-section";
+import { EffectsCard } from "./receipt/effects-card";
+import { FitChartCard } from "./receipt/fit-chart-card";
+import { FitSummary } from "./receipt/fit-summary";
+import { ProgressSteps } from "./receipt/progress-steps";
+
+interface AnalysisReceiptViewProps extends ResultViewProps {
+  spec: AnalysisSpec;
+  result: AnalysisResult;
+}
+
+export function AnalysisReceiptView({ spec, result, ...layoutProps }: AnalysisReceiptViewProps) {
+  const { n, player, position, seasons, diagnostics } = result;
+  const coefficientCount = result.coefficients.length;
+  // A built-in link changes how the effects read, so it must not hide in a collapsed section.
+  const formulaNotes = diagnostics.filter(({ kind }) => kind === "formula");
+  const otherDiagnostics = diagnostics.filter(({ kind }) => kind !== "formula");
+  const gameCount = formatCount(result.gameCount, player ? "game" : "player-game");
+
+  return (
+    <ResultLayout
+      teamColor={player?.teamColor}
+      eyebrow={joinDetails(position, player?.team, formatSpan(seasons), result.modelLabel)}
+      headline={result.headline}
+      title={result.title}
+      {...layoutProps}
+    >
+      <ProgressSteps
+        step={{ step: "modelFit", n, coefficientCount }}
+        receivedCount={coefficientCount}
+      />
+      <FitSummary result={result} />
+      {formulaNotes.map(({ message }) => (
+        <Notice key={message} variant="warning" message={message} />
+      ))}
+      <EffectsCard result={result} />
+      <FitChartCard result={result} />
+      <DiagnosticsSection result={result} diagnostics={otherDiagnostics} />
+      <SampleCard filterLabels={result.filterLabels} exclusions={[]} />
+      <DataFreshness
+        scope={spec.includePlayoffs ? `${gameCount} with playoffs` : gameCount}
+        freshness={result.freshness}
+      />
+    </ResultLayout>
+  );
+}

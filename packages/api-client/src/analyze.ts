@@ -1,0 +1,132 @@
+import EventSource, { type CustomEvent, type EventSourceEvent } from "react-native-sse";
+
+import { apiClient, buildRequestHeaders, handleErrorResponse, REQUEST_TIMEOUT_MS } from "./client";
+import { ApiError, hasErrorCode } from "./errors";
+import type {
+  AnalysisEvents,
+  AnalysisResult,
+  AnalysisSpec,
+  AnalysisStep,
+  Coefficient,
+} from "./schema";
+
+/** Gives a phone that is changing networks time to reconnect. */
+export const RETRY_DELAY_MS = 1000;
+
+export interface AnalysisProgress {
+  /** The last completed step. */
+  step: AnalysisStep | null;
+  coefficients: Coefficient[];
+}
+
+export const INITIAL_PROGRESS: AnalysisProgress = { step: null, coefficients: [] };
+
+export interface StreamOptions {
+  idempotencyKey: string;
+  /** Aborting closes the stream and rejects. */
+  signal?: AbortSignal;
+  onProgress?: (progress: AnalysisProgress) => void;
+}
+
+type EventName = keyof AnalysisEvents;
+/** The library sends the server's `error` event and its own failures to the same listener. */
+type StreamEvent = CustomEvent<EventName> | EventSourceEvent<"error">;
+
+/** Runs an analysis. A dropped stream is retried once, then rejects with `connection_lost`. */
+export async function streamAnalysis(
+  spec: AnalysisSpec,
+  options: StreamOptions,
+): Promise<AnalysisResult> {
+  try {
+    return await readStream(spec, options, 0);
+  } catch (error) {
+    if (!hasErrorCode(error, "connection_lost")) throw error;
+    options.onProgress?.(INITIAL_PROGRESS);
+    return readStream(spec, options, RETRY_DELAY_MS);
+  }
+}
+
+function readStream(
+  spec: AnalysisSpec,
+  { idempotencyKey, signal, onProgress }: StreamOptions,
+  delayMs: number,
+): Promise<AnalysisResult> {
+  return new Promise((resolve, reject) => {
+    const source = openEventSource(spec, idempotencyKey, delayMs);
+    // The library reports neither its own timeout nor a stream that ends before `done`.
+    const timer = setTimeout(
+      () => rejectStream(new ApiError("timeout", `No done event within ${REQUEST_TIMEOUT_MS} ms`)),
+      delayMs + REQUEST_TIMEOUT_MS,
+    );
+    let progress = INITIAL_PROGRESS;
+
+    function closeStream() {
+      clearTimeout(timer);
+      signal?.removeEventListener("abort", abortStream);
+      source.removeAllEventListeners();
+      source.close();
+    }
+
+    function rejectStream(error: unknown) {
+      closeStream();
+      reject(error);
+    }
+
+    function abortStream() {
+      rejectStream(new Error("The analysis stream was aborted"));
+    }
+
+    function updateProgress(change: Partial<AnalysisProgress>) {
+      progress = { ...progress, ...change };
+      onProgress?.(progress);
+    }
+
+    function addListener<Name extends EventName>(
+      name: Name,
+      onPayload: (payload: AnalysisEvents[Name]) => void,
+    ) {
+      source.addEventListener<EventName>(name, (event: StreamEvent) => {
+        try {
+          if ("data" in event) onPayload(JSON.parse(event.data ?? ""));
+          else throwTransportError(event);
+        } catch (error) {
+          rejectStream(error);
+        }
+      });
+    }
+
+    addListener("step", (step) => updateProgress({ step }));
+    addListener("coef", (item) =>
+      updateProgress({ coefficients: [...progress.coefficients, item] }),
+    );
+    addListener("error", ({ code, message }) => rejectStream(new ApiError(code, message)));
+    addListener("done", (result) => {
+      closeStream();
+      resolve(result);
+    });
+    signal?.addEventListener("abort", abortStream);
+    if (signal?.aborted) abortStream();
+  });
+}
+
+function openEventSource(spec: AnalysisSpec, idempotencyKey: string, delayMs: number) {
+  return new EventSource<EventName>(apiClient.getUri({ url: "/analyze/run" }), {
+    method: "POST",
+    headers: { ...buildRequestHeaders(idempotencyKey), "Content-Type": "application/json" },
+    body: JSON.stringify(spec),
+    lineEndingCharacter: "\r\n",
+    // By default the library repeats the POST 5 seconds after the stream ends.
+    pollingInterval: 0,
+    timeoutBeforeConnection: delayMs,
+  });
+}
+
+function throwTransportError(event: EventSourceEvent<"error">): void {
+  if (event.type !== "error" || event.xhrStatus < 400) {
+    throw new ApiError("connection_lost", "The stream dropped before its done event");
+  }
+  // An HTTP error is also reported while its body is still incomplete.
+  if (event.xhrState === XMLHttpRequest.DONE) {
+    throw handleErrorResponse(event.xhrStatus, event.message);
+  }
+}
