@@ -9,6 +9,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 from sqlalchemy.orm import Session, sessionmaker
 
+from signal_caller.billing.verifier import ReceiptVerifiers
 from signal_caller.config import ApiSettings
 
 
@@ -22,5 +23,11 @@ async def get_session_factory(request: Request) -> sessionmaker[Session]:
     return session_factory
 
 
+async def get_verifiers(request: Request) -> ReceiptVerifiers:
+    verifiers: ReceiptVerifiers = request.app.state.verifiers
+    return verifiers
+
+
 CurrentSettings = Annotated[ApiSettings, Depends(get_settings)]
 SessionFactory = Annotated[sessionmaker[Session], Depends(get_session_factory)]
+Verifiers = Annotated[ReceiptVerifiers, Depends(get_verifiers)]

@@ -4,19 +4,27 @@ from fastapi import FastAPI
 
 from signal_caller.account.router import router as account_router
 from signal_caller.analyze.router import router as analyze_router
+from signal_caller.ask.router import router as ask_router
 from signal_caller.auth.router import router as auth_router
+from signal_caller.billing.router import router as billing_router
 from signal_caller.dataset.router import router as dataset_router
 from signal_caller.errors import ErrorResponse
 from signal_caller.health import router as health_router
+from signal_caller.legal.router import router as legal_router
+from signal_caller.saved.router import router as saved_router
 from signal_caller.scenario.router import router as scenario_router
 from signal_caller.usage.router import router as usage_router
 
 ROUTERS = [
     analyze_router,
     account_router,
+    ask_router,
     auth_router,
+    billing_router,
     dataset_router,
     health_router,
+    legal_router,
+    saved_router,
     scenario_router,
     usage_router,
 ]

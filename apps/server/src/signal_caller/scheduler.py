@@ -8,14 +8,19 @@ from pathlib import Path
 from apscheduler.schedulers.blocking import BlockingScheduler
 from apscheduler.triggers.cron import CronTrigger
 from sqlalchemy import Engine, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, sessionmaker
 
+from signal_caller.auth.codes import delete_expired_codes
+from signal_caller.billing.cancellations import retry_cancellations
+from signal_caller.billing.renewals import check_due_subscriptions
+from signal_caller.billing.store_verifiers import create_store_verifiers
 from signal_caller.config import SchedulerSettings
 from signal_caller.database import create_database_engine
 from signal_caller.dataset.models import DatasetVersion
 from signal_caller.importer.errors import DatasetImportError
 from signal_caller.importer.report import format_report
 from signal_caller.importer.service import import_dataset
+from signal_caller.saved.retention import delete_expired_items
 from signal_caller.usage.quota import delete_expired_idempotency_keys
 
 TIME_ZONE = "America/New_York"
@@ -40,6 +45,12 @@ def create_scheduler(settings: SchedulerSettings, engine: Engine) -> BlockingSch
         lambda: _run_import(engine, settings.dataset_directory),
     )
     add_session_job("delete_idempotency_keys", "10 4 * * *", delete_expired_idempotency_keys)
+    add_session_job("delete_sign_in_codes", "20 * * * *", delete_expired_codes)
+    add_session_job("delete_saved_items", "30 4 * * *", delete_expired_items)
+
+    billing_arguments = (sessionmaker(engine), create_store_verifiers(settings))
+    add_job("check_subscriptions", "* * * * *", lambda: check_due_subscriptions(*billing_arguments))
+    add_job("retry_cancellations", "*/5 * * * *", lambda: retry_cancellations(*billing_arguments))
     return scheduler
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from signal_caller.billing.verifier import ELITE_STATUSES, Store, SubscriptionStatus
+from signal_caller.billing.verifier import Store, SubscriptionStatus
 from signal_caller.database import Base
 
 
@@ -24,10 +24,6 @@ class Subscription(Base):
     fetched_at: Mapped[datetime]
     # When to ask the store again; null once the subscription can no longer change.
     next_check_at: Mapped[datetime | None] = mapped_column(index=True)
-
-    @property
-    def grants_elite(self) -> bool:
-        return self.status in ELITE_STATUSES
 
 
 class PendingCancellation(Base):

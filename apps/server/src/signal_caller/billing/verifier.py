@@ -3,22 +3,28 @@
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
-from typing import Literal, Protocol
+from typing import Literal, Protocol, get_args
 from uuid import UUID
 
 from signal_caller.billing.errors import StoreUnavailableError
 
 Store = Literal["apple", "google"]
+STORES: tuple[Store, ...] = get_args(Store)
+
+# The subscription's id in both stores. The app asks for the same one.
+ELITE_PRODUCT_ID = "signal_caller_elite"
 
 # "grace_period" and "on_hold" both follow a failed renewal that the store is still retrying.
-SubscriptionStatus = Literal["active", "grace_period", "on_hold", "paused", "pending", "ended"]
+SubscriptionStatus = Literal[
+    "active", "grace_period", "on_hold", "paused", "pending", "ended", "replaced"
+]
 
 ELITE_STATUSES: frozenset[SubscriptionStatus] = frozenset({"active", "grace_period"})
 
 
 @dataclass(frozen=True)
 class StoreSubscription:
-    """A store's current account of one subscription."""
+    """The state of one subscription, as its store reports it."""
 
     # The id that stays the same across renewals. It can differ from the receipt that was sent.
     receipt: str = field(repr=False)
@@ -28,7 +34,12 @@ class StoreSubscription:
     # The user id that the app attached to the purchase.
     purchaser_id: UUID | None = None
     needs_acknowledgement: bool = False
+    # An earlier subscription that this one supersedes, and that must never grant Elite again.
     replaced_receipt: str | None = field(default=None, repr=False)
+
+    @property
+    def grants_elite(self) -> bool:
+        return self.status in ELITE_STATUSES
 
 
 class ReceiptVerifier(Protocol):

@@ -1,0 +1,19 @@
+from pydantic import SecretStr
+from sqlalchemy import delete
+from sqlalchemy.orm import Session
+
+from signal_caller.account.models import User
+from signal_caller.auth.codes import delete_codes_by_email
+from signal_caller.billing.cancellations import queue_cancellations
+from signal_caller.billing.plans import lock_billing
+
+
+def delete_user(session: Session, user: User, secret: SecretStr) -> list[str]:
+    """Delete every row about `user`, and commit. Returns the purchase tokens queued to cancel."""
+    lock_billing(session)
+    purchase_tokens = queue_cancellations(session, user.id)
+    delete_codes_by_email(session, user.auth_subject, secret)
+    # Every other table refers to the user with ON DELETE CASCADE.
+    session.execute(delete(User).filter_by(id=user.id))
+    session.commit()
+    return purchase_tokens
