@@ -18,6 +18,8 @@ from signal_caller.database import Base, create_database_engine
 from test.support.settings import build_settings
 from test.support.users import build_auth_headers, create_user
 
+pytest_plugins = ["test.support.dataset_fixtures"]
+
 
 @pytest.fixture(scope="session")
 def nflverse_directory():
