@@ -13,6 +13,7 @@ from sqlalchemy import make_url
 
 from dev.application import create_dev_app
 from dev.databases import create_temporary_database, get_database_url, prepare_database
+from dev.dataset import import_dev_dataset
 from dev.mail_server import LOOPBACK_ADDRESS, ConsoleMailbox, run_mail_server
 from dev.users import PLAN_BY_TEST_EMAIL, seed_test_users
 
@@ -33,6 +34,7 @@ def run_dev_server(
     mailbox = ConsoleMailbox()
     with open_database(temporary_database) as database_url, run_mail_server(mailbox) as smtp_port:
         app = create_dev_app(database_url, smtp_port, mailbox)
+        import_dev_dataset(app.state.engine)
         with app.state.session_factory() as session:
             seed_test_users(session)
         logins = ", ".join(f"{email} ({plan})" for email, plan in PLAN_BY_TEST_EMAIL.items())

@@ -1,0 +1,46 @@
+"""Chooses and imports the dev server's dataset."""
+
+import os
+import sys
+from pathlib import Path
+
+from sqlalchemy import Engine, select
+from sqlalchemy.orm import Session
+
+from dev.sample_dataset.league import PLAYERS
+from dev.sample_dataset.loader import import_sample_dataset
+from signal_caller.dataset.models import Player
+from signal_caller.importer.errors import DatasetImportError
+from signal_caller.importer.progress import show_progress
+from signal_caller.importer.report import format_report
+from signal_caller.importer.service import import_dataset
+
+
+def import_dev_dataset(engine: Engine) -> None:
+    """Import `DATASET_DIRECTORY`, or else the sample. The sample never replaces real data."""
+    has_real_data = _has_real_data(engine)
+    if directory := os.environ.get("DATASET_DIRECTORY"):
+        print(f"Dataset: importing {directory}", flush=True)
+        _import_directory(engine, Path(directory), allow_removal=not has_real_data)
+    elif has_real_data:
+        print("Dataset: the real data that this database already holds.", flush=True)
+    else:
+        print("Dataset: fictional players. Set DATASET_DIRECTORY for real data.", flush=True)
+        import_sample_dataset(engine)
+
+
+def _has_real_data(engine: Engine) -> bool:
+    with Session(engine) as session:
+        player_ids = set(session.scalars(select(Player.id)))
+    return bool(player_ids) and player_ids.isdisjoint(player.id for player in PLAYERS)
+
+
+def _import_directory(engine: Engine, directory: Path, *, allow_removal: bool) -> None:
+    try:
+        with show_progress() as track_progress:
+            report = import_dataset(
+                engine, directory, allow_removal=allow_removal, track_progress=track_progress
+            )
+    except DatasetImportError as error:
+        sys.exit(f"DATASET_DIRECTORY: {error}")
+    print(format_report(report), flush=True)

@@ -1,0 +1,22 @@
+import pytest
+from sqlalchemy import select
+
+from dev.dataset import import_dev_dataset
+from signal_caller.dataset.models import Player
+from test.support.dataset import create_player
+
+
+def test_sample_does_not_replace_real_data(engine, session, monkeypatch):
+    monkeypatch.delenv("DATASET_DIRECTORY", raising=False)
+    create_player(session, "real-player")
+
+    import_dev_dataset(engine)
+
+    assert session.scalars(select(Player.id)).all() == ["real-player"]
+
+
+def test_directory_without_data_exits_and_names_the_setting(engine, monkeypatch, tmp_path):
+    monkeypatch.setenv("DATASET_DIRECTORY", str(tmp_path))
+
+    with pytest.raises(SystemExit, match="DATASET_DIRECTORY"):
+        import_dev_dataset(engine)
