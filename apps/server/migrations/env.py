@@ -8,7 +8,7 @@ from signal_caller.config import DatabaseSettings
 from signal_caller.database import Base, create_database_engine
 
 # Importing a models module registers its tables in `Base.metadata`.
-for package in ("account", "auth", "billing", "dataset", "usage"):
+for package in ("account", "auth", "billing", "dataset", "saved", "usage"):
     import_module(f"signal_caller.{package}.models")
 
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
