@@ -4,6 +4,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import SecretStr
 
+from dev.analysis_faults import enable_analysis_faults
 from dev.fake_verifier import create_fake_verifiers
 from dev.mail_server import LOOPBACK_ADDRESS, ConsoleMailbox
 from dev.router import router
@@ -30,6 +31,7 @@ def create_dev_app(database_url: str, smtp_port: int, mailbox: ConsoleMailbox) -
     )
     app = create_app(settings, create_fake_verifiers())
     app.state.mailbox = mailbox
+    app.state.analysis_faults = enable_analysis_faults(app)
     app.include_router(router)
     app.add_middleware(
         CORSMiddleware,

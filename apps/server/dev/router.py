@@ -6,6 +6,7 @@ from uuid import uuid4
 from fastapi import APIRouter, Depends, Request
 from pydantic import AwareDatetime, NonNegativeInt
 
+from dev.analysis_faults import Fault
 from dev.mail_server import ConsoleMailbox
 from dev.users import create_user, set_plan
 from signal_caller.account.models import Plan
@@ -78,3 +79,8 @@ def create_test_user(
 def replace_plan(body: PlanRequest, user: CurrentUser, session_factory: SessionFactory) -> None:
     with session_factory.begin() as session:
         set_plan(session.merge(user), body.plan, body.downgraded_at)
+
+
+@router.put("/analysis-faults", status_code=204)
+def replace_analysis_faults(faults: list[Fault], user: CurrentUser, request: Request) -> None:
+    request.app.state.analysis_faults[user.id] = faults

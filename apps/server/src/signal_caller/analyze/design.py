@@ -16,9 +16,6 @@ from signal_caller.inference.comparison import FloatArray
 from signal_caller.inference.regression_checks import find_independent_columns, is_constant
 from signal_caller.inference.regression_types import IntArray
 
-MAX_TERM_COUNT = 64
-# Rows times terms. A fit holds about eight copies of the design matrix.
-MAX_CELL_COUNT = 5_000_000
 # The player-games that a model needs beyond its parameter count.
 MIN_SPARE_GAME_COUNT = 5
 MIN_LEVEL_GAME_COUNT = 4
@@ -66,9 +63,7 @@ class Design:
 def build_design(question: AnalysisQuestion, sample: AnalysisSample) -> Design:
     rows = sample.rows
     _check_game_count(sample, term_count=1)
-    predictors = [item for item in question.predictors if _count_terms(item, rows, degree=1)]
-    _check_term_count(question, predictors, rows)
-
+    predictors = [item for item in question.predictors if _is_varying(item, rows)]
     candidates = [
         term for item in predictors for term in _encode_predictor(item, rows, question.degree)
     ]
@@ -101,24 +96,9 @@ def _check_game_count(sample: AnalysisSample, term_count: int) -> None:
         raise TooFewGamesError(sample.game_count, required_count)
 
 
-def _count_terms(predictor: Predictor, rows: pd.DataFrame, degree: int) -> int:
+def _is_varying(predictor: Predictor, rows: pd.DataFrame) -> bool:
     column = rows[predictor.field.id]
-    if predictor.levels:
-        return column.nunique() - 1
-    return 0 if is_constant(column.to_numpy(float)) else degree
-
-
-def _check_term_count(
-    question: AnalysisQuestion, predictors: list[Predictor], rows: pd.DataFrame
-) -> None:
-    term_count = sum(_count_terms(item, rows, question.degree) for item in predictors)
-    limit = min(MAX_TERM_COUNT, MAX_CELL_COUNT // len(rows))
-    if term_count > limit:
-        largest = max(predictors, key=lambda item: _count_terms(item, rows, question.degree))
-        raise InvalidModelError(
-            f"Too many effects for one model. It has {term_count} and the limit for these games is"
-            f" {limit}. Remove “{largest.field.label}” or try fewer seasons."
-        )
+    return column.nunique() > 1 if predictor.levels else not is_constant(column.to_numpy(float))
 
 
 def _extract_response(question: AnalysisQuestion, rows: pd.DataFrame) -> FloatArray:

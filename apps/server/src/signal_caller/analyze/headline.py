@@ -33,7 +33,7 @@ def format_headline(question: AnalysisQuestion, estimates: Estimates, is_exact: 
     response = lowercase_label(question.response.label)
     predictors = _name_predictors(question)
     if is_exact:
-        return f"{possessive} {response} can be worked out exactly from {predictors}."
+        return f"{possessive} {response} in these games followed exactly from {predictors}."
 
     if term := _choose_leading_term(question, estimates):
         if term.power > 1:

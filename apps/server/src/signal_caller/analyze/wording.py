@@ -70,7 +70,7 @@ def format_fit_note(question: AnalysisQuestion, regression: Regression) -> str:
 
 def format_method_note(question: AnalysisQuestion, design: Design) -> str:
     if penalty := question.penalty:
-        settings = f"λ = {penalty.strength:,.10g}"
+        settings = f"λ = {penalty.strength:.10g}"
         if question.spec.reg == "elasticnet":
             settings += f", α = {penalty.l1_ratio:g}"
         return (

@@ -103,9 +103,13 @@ def build_statement(query: ObservationQuery) -> Select[Any]:
     return games.add_columns(*stat_columns).order_by("player_id", "game_date")
 
 
-def build_game_count_statement(query: ObservationQuery) -> Select[int]:
-    """Count the player-games of `query`, excluded ones included, without reading any play."""
-    return select(func.count()).select_from(_select_games(query).subquery())
+def build_count_statement(query: ObservationQuery) -> Select[Any]:
+    """Select `game_count` and the distinct values of each game-level field, reading no play."""
+    games = _select_games(query).subquery()
+    field_ids = [item.id for item in query.fields if item.granularity == "game"]
+    return select(func.count().label("game_count")).select_from(games).add_columns(
+        *(func.count(games.c[field_id].distinct()).label(field_id) for field_id in field_ids)
+    )
 
 
 def _select_games(query: ObservationQuery) -> Select[Any]:

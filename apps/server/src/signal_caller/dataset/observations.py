@@ -3,7 +3,7 @@
 from collections import Counter
 from collections.abc import Iterable
 from dataclasses import dataclass
-from itertools import groupby
+from itertools import chain, groupby
 from operator import itemgetter
 from typing import Any
 
@@ -12,6 +12,9 @@ from sqlalchemy.orm import Session
 from signal_caller.dataset.observation_query import ObservationQuery, build_statement
 from signal_caller.dataset.schemas import Exclusion, PlayerSummary
 from signal_caller.dataset.teams import TEAMS
+
+# The driver holds the GIL while it decodes one fetch, which blocks every other request.
+FETCH_SIZE = 500
 
 # One result row by column name. `ObservationQuery` lists the columns.
 Observation = dict[str, Any]
@@ -27,7 +30,8 @@ class Observations:
 def load_observations(session: Session, query: ObservationQuery) -> Observations:
     result = session.connection().execute(build_statement(query))
     column_names = list(result.keys())
-    all_rows = (dict(zip(column_names, row, strict=True)) for row in result.all())
+    result_rows = chain.from_iterable(result.partitions(FETCH_SIZE))
+    all_rows = (dict(zip(column_names, row, strict=True)) for row in result_rows)
     has_play_filters = bool(query.play_filters)
 
     rows: list[Observation] = []
