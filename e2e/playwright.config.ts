@@ -33,6 +33,8 @@ export default defineConfig({
     baseURL: APP_URL,
     actionTimeout: 20_000,
     hasTouch: true,
+    // After an offline cold start, Chromium does not know that the page came from localhost.
+    permissions: ["local-network-access"],
     locale: "en-US",
     timezoneId: "America/New_York",
     contextOptions: { reducedMotion: "reduce" },

@@ -17,14 +17,14 @@ test.describe("signed out", () => {
     await expect(getVisibleText(page, "5/5")).toHaveCount(2);
   });
 
-  test("the right code still works after a wrong one", async ({ page, user }) => {
+  test("typing the right code replaces a wrong one and signs in", async ({ page, user }) => {
     await page.goto("/");
     await submitEmail(page, user.email);
     const code = await readSignInCode(user.email);
 
     await enterCode(page, code === "000000" ? "111111" : "000000");
     await expect(getVisibleText(page, "That code is wrong or has expired.")).toBeVisible();
-    await enterCode(page, code);
+    await page.keyboard.type(code);
 
     await expect(page.getByRole("button", { name: "New Scenario" })).toBeVisible();
   });

@@ -18,6 +18,10 @@
         margin: 0 auto;
         overflow: clip;
       }
+      /* A browser centers the text in a button; a phone does not. */
+      button {
+        text-align: start;
+      }
       /* The native drawer takes its closed content out of the focus order; the web one does not. */
       nav[aria-hidden="true"] {
         visibility: hidden;

@@ -28,7 +28,8 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
     restart();
     showToast("New code sent", "success");
   });
-  const canRetry = verifyCode.isError && !hasErrorCode(verifyCode.error, "invalid_code");
+  const isCodeRejected = hasErrorCode(verifyCode.error, "invalid_code");
+  const canRetry = verifyCode.isError && !isCodeRejected;
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -87,6 +88,8 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
         length={CODE_LENGTH}
         value={code}
         onChangeText={handleChangeCode}
+        // A rejected code is selected, so that typing or pasting replaces it.
+        selection={isCodeRejected ? { start: 0, end: CODE_LENGTH } : undefined}
         error={verifyCode.isError ? getErrorMessage(verifyCode.error) : undefined}
       />
       <Text variant="caption" tone="muted">

@@ -11,7 +11,12 @@ const EXAMPLES = [
     interval: { estimate: 5.5, low: 2.5, high: 8.5, summary: "The likely range is above zero." },
   },
   {
-    question: "Worse on Thursdays?",
+    question: "Worse in the cold?",
+    verdict: "Likely effect",
+    interval: { estimate: -4.5, low: -8, high: -1, summary: "The likely range is below zero." },
+  },
+  {
+    question: "Better in prime time?",
     verdict: "Probably noise",
     interval: { estimate: -1.5, low: -7, high: 4, summary: "The likely range includes zero." },
   },
@@ -28,7 +33,11 @@ export function ExampleVerdicts() {
             title={question}
             subtitle={<VerdictBadge verdict={verdict} />}
             trailing={
-              <MiniIntervalBar {...interval} extent={EXTENT} isEmphasized={interval.low > 0} />
+              <MiniIntervalBar
+                {...interval}
+                extent={EXTENT}
+                isEmphasized={verdict !== "Probably noise"}
+              />
             }
           />
         ))}

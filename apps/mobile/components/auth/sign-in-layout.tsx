@@ -1,7 +1,10 @@
 import { Glow, Heading, LogoMark, Screen, Text, YStack } from "@signal-caller/ui";
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { OfflineBanner } from "../shell/offline-banner";
+
+const MIN_TALL_SCREEN_HEIGHT = 780;
 
 interface SignInLayoutProps {
   title: string;
@@ -11,10 +14,11 @@ interface SignInLayoutProps {
 }
 
 export function SignInLayout({ title, description, footer, children }: SignInLayoutProps) {
+  const isTall = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
+
   return (
     <Screen backdrop={<Glow tone="accent" />} banner={<OfflineBanner />} footer={footer}>
-      <YStack flexGrow={1} />
-      <YStack gap="$xl">
+      <YStack gap={isTall ? "$xl" : "$md"} paddingTop={isTall ? "$target" : "$sm"}>
         <LogoMark />
         <YStack gap="$sm">
           <Heading variant="display" aria-level={1}>
@@ -24,7 +28,6 @@ export function SignInLayout({ title, description, footer, children }: SignInLay
         </YStack>
         {children}
       </YStack>
-      <YStack flexGrow={2} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { Text } from "@signal-caller/ui";
 import { queryClient } from "../../lib/api/query-client";
 import { useIsElite } from "../../lib/session/session-store";
 import { refreshSession } from "../../lib/session/use-session-refresh";
+import { RecentSavedItems } from "../saved/recent-saved-items";
 import { AppScreen } from "../shell/app-screen";
 import { PlanBadge } from "../shell/plan-badge";
 import { ToolCards } from "./tool-cards";
@@ -27,6 +28,7 @@ export function HomeScreen() {
     >
       <ToolCards />
       <UsageCard />
+      {isElite && <RecentSavedItems />}
       {!isElite && <UpgradeCard />}
       {catalog && (
         <Text variant="caption" tone="muted" textAlign="center" paddingTop="$xs">

@@ -22,7 +22,7 @@ interface ToolCardProps {
 
 function ToolCard({ href, icon: Icon, title, caption }: ToolCardProps) {
   return (
-    <PressableCard fill label={title} onPress={() => router.navigate(href)}>
+    <PressableCard fill label={`${title}, ${caption}`} onPress={() => router.navigate(href)}>
       <Icon size={22} color="$accent" />
       <Text variant="bodyStrong">{title}</Text>
       <Text variant="caption" tone="muted">

@@ -10,11 +10,14 @@ import {
 
 import { openPaywall } from "../../lib/navigation/open-paywall";
 
+const TITLE = "Upgrade to Elite";
+const CAPTION = "More runs, every filter, saved results";
+
 export function UpgradeCard() {
   return (
     <PressableCard
       variant="warning"
-      label="Upgrade to Elite"
+      label={`${TITLE}, ${CAPTION}`}
       onPress={() => openPaywall("upgrade")}
     >
       <XStack alignItems="center" gap="$md">
@@ -23,9 +26,9 @@ export function UpgradeCard() {
         </Circle>
         <YStack flex={1} gap="$xxs">
           <Text variant="title" tone="warning">
-            Upgrade to Elite
+            {TITLE}
           </Text>
-          <Text variant="caption">More runs, every filter and saved results.</Text>
+          <Text variant="caption">{CAPTION}</Text>
         </YStack>
         <ChevronRightIcon size={20} color="$warning" />
       </XStack>

@@ -4,6 +4,7 @@ export const PAYWALL_REASONS = ["upgrade", "filters", "save", "limit"] as const;
 
 export type PaywallReason = (typeof PAYWALL_REASONS)[number];
 
-export function openPaywall(reason: PaywallReason): void {
-  router.navigate({ pathname: "/paywall", params: { reason } });
+/** `feature` names the locked filter group, such as "Weather". */
+export function openPaywall(reason: PaywallReason, feature?: string): void {
+  router.navigate({ pathname: "/paywall", params: { reason, ...(feature && { feature }) } });
 }
