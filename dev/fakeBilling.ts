@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Billing, PurchaseResult } from "@signal-caller/mobile/lib/billing/billing";
 import { Platform } from "react-native";
 
+import { FAKE_STORE_UNAVAILABLE_KEY } from "./browser/storage-keys";
 import { requestChoice } from "./fake-store-sheet";
 
 interface FakePurchase {
@@ -11,7 +12,7 @@ interface FakePurchase {
 
 /** Like a real store account, the purchase outlives sign-out and account deletion. */
 const PURCHASE_KEY = "device:fake-purchase";
-const PENDING_DURATION_MS = 10_000;
+const PENDING_DURATION_MS = 30_000;
 
 const listeners = new Set<() => void>();
 
@@ -19,7 +20,12 @@ const listeners = new Set<() => void>();
 export const fakeBilling: Billing = {
   store: Platform.OS === "android" ? "google" : "apple",
 
-  getOffer: async () => ({ price: "$4.99", period: { count: 1, unit: "month" } }),
+  async getOffer() {
+    if (await AsyncStorage.getItem(FAKE_STORE_UNAVAILABLE_KEY)) {
+      throw new Error("The fake store is unavailable");
+    }
+    return { price: "$4.99", period: { count: 1, unit: "month" } };
+  },
 
   async purchase(accountId): Promise<PurchaseResult> {
     // Only the dev server's fake verifier accepts this format.

@@ -5,3 +5,7 @@ export async function getAccount(): Promise<Account> {
   const response = await apiClient.get<Account>("/account");
   return response.data;
 }
+
+export async function deleteAccount(): Promise<void> {
+  await apiClient.delete("/account");
+}

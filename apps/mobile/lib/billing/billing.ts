@@ -24,7 +24,7 @@ export interface Billing {
   restore: () => Promise<string[]>;
   /** Opens the store's subscription settings. */
   manage: () => Promise<void>;
-  /** Returns the receipts that were paid but not delivered. The store keeps them across restarts. */
+  /** Returns the receipts that await delivery. The store keeps them across restarts. */
   getUnfinishedReceipts: () => Promise<string[]>;
   /** Marks a purchase as delivered. Call it only after the server has recorded the receipt. */
   finishPurchase: (receipt: string) => Promise<void>;

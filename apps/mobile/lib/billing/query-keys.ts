@@ -1,0 +1,4 @@
+export const billingKeys = {
+  offer: ["billing", "offer"],
+  delivery: ["billing", "delivery"],
+} as const;
