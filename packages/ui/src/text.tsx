@@ -3,6 +3,7 @@ import { type GetProps, styled, Text as TamaguiText } from "tamagui";
 export const Text = styled(TamaguiText, {
   // Without this, native text in a row overflows instead of wrapping.
   flexShrink: 1,
+  textAlign: "left",
 
   variants: {
     variant: {

@@ -55,14 +55,14 @@ function ResultBar({ backgroundColor, title, action }: ResultBarProps) {
 
 /** The props that every result view passes through to its layout. */
 export interface ResultViewProps extends ViewStateProps {
+  /** A short name for the top bar, shown once the headline has scrolled away. */
+  title?: string;
   banner?: ReactNode;
   /** Buttons with `fill`, laid out in a row at the bottom. */
   actions: ReactNode;
 }
 
 interface ResultLayoutProps extends ResultHeroProps, ResultViewProps {
-  /** A short name for the top bar, shown once the headline has scrolled away. */
-  title?: string;
   headerAction?: ReactNode;
   children: ReactNode;
 }

@@ -23,6 +23,8 @@ interface SliderProps<Value> {
 
 interface SliderTrackProps extends Omit<SliderProps<number>, "formatValue" | "valueText"> {
   caption?: string;
+  /** Colors the track above the thumb, for a lower bound. */
+  isFilledAbove?: boolean;
   lowerLimit?: number;
   upperLimit?: number;
 }
@@ -31,6 +33,7 @@ interface SliderTrackProps extends Omit<SliderProps<number>, "formatValue" | "va
 function SliderTrack({
   label,
   caption,
+  isFilledAbove = false,
   value,
   onChange,
   min,
@@ -79,8 +82,8 @@ function SliderTrack({
         upperLimit={upperLimit}
         step={step}
         tapToSeek
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.border}
+        minimumTrackTintColor={isFilledAbove ? colors.border : colors.accent}
+        maximumTrackTintColor={isFilledAbove ? colors.accent : colors.border}
         thumbTintColor={colors.accent}
         style={{ flex: 1, height: SIZE.target }}
       />
@@ -132,6 +135,7 @@ export function RangeSlider({
         {...trackProps}
         label={`${label} from`}
         caption="From"
+        isFilledAbove
         value={low}
         upperLimit={high}
         onChange={(nextLow) => onChange([nextLow, high])}

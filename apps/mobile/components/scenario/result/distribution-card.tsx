@@ -19,7 +19,7 @@ function getDotId(sideKey: SideKey, game: ScenarioGame): string {
 }
 
 function buildGroups(result: ScenarioResult): EstimationGroup[] {
-  return SIDE_KEYS.map((sideKey) => {
+  return SIDE_KEYS.filter((sideKey) => result[sideKey].n > 0).map((sideKey) => {
     const { label, games, mean, lo90, hi90 } = result[sideKey];
     const observations = games.map((game) => ({ id: getDotId(sideKey, game), value: game.value }));
     return { label, tone: sideKey, observations, mean, low: lo90, high: hi90 };

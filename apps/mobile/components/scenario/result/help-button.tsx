@@ -58,7 +58,7 @@ export function HelpButton({ result }: { result: ScenarioResult }) {
           </Definition>
           <Definition term="p-value" value={formatPValue(pValue)}>
             How often luck alone would make a gap at least this big if the two sides were really
-            alike. 0.050 is 1 time in 20.
+            alike. The smaller it is, the stronger the evidence.
           </Definition>
           <Definition term="Cohen’s d" value={formatNumber(cohensD, 2)}>
             The gap measured against his usual game-to-game swing. About 0.2 is small, 0.5 medium

@@ -4,7 +4,7 @@ import { useEffect } from "react";
 
 import { loadScenarioDraft } from "../../../lib/scenario/draft-store";
 import { useLatestScenarioRun } from "../../../lib/scenario/result-store";
-import { ScenarioResultView } from "./scenario-result-view";
+import { SavableResult } from "../../saved/savable-result";
 
 export function ScenarioResultScreen() {
   const run = useLatestScenarioRun();
@@ -21,16 +21,14 @@ export function ScenarioResultScreen() {
     router.dismissTo("/scenario/new");
   }
 
-  const actions = (
-    <>
-      <Button
-        fill
-        variant="secondary"
-        icon={PencilIcon}
-        label="Edit and rerun"
-        onPress={editScenario}
-      />
-    </>
+  const editButton = (
+    <Button
+      fill
+      variant="secondary"
+      icon={PencilIcon}
+      label="Edit and rerun"
+      onPress={editScenario}
+    />
   );
-  return <ScenarioResultView spec={spec} result={result} actions={actions} />;
+  return <SavableResult content={{ type: "scenario", spec, result }} editButton={editButton} />;
 }

@@ -45,7 +45,13 @@ export function ShareCard({ spec, result }: ShareCardProps) {
             </Text>
           )}
           <DataFreshness scope={formatSeasonType(spec)} freshness={result.freshness} />
-          <Text variant="footnote" tone="muted" textAlign="center">
+          <Text
+            variant="footnote"
+            tone="muted"
+            textAlign="center"
+            alignSelf="center"
+            maxWidth={240}
+          >
             {DATA_CREDIT}
           </Text>
         </YStack>

@@ -8,12 +8,8 @@ import {
   joinDetails,
 } from "@signal-caller/ui";
 
-export function formatEyebrow(
-  spec: ScenarioSpec,
-  { player, statLabel, isRate, unitLabel }: ScenarioResult,
-): string {
-  const stat = isRate ? `${statLabel} ${unitLabel}` : statLabel;
-  return joinDetails(player.position, player.team, formatSpan(spec.seasons), stat);
+export function formatEyebrow(spec: ScenarioSpec, { player, statLabel }: ScenarioResult): string {
+  return joinDetails(player.position, player.team, formatSpan(spec.seasons), statLabel);
 }
 
 export function formatSeasonType({ includePlayoffs }: ScenarioSpec): string {
