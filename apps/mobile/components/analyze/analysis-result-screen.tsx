@@ -6,9 +6,9 @@ import { describeFailure, type Failure } from "../../lib/analyze/failure";
 import { type AnalysisRequest, useAnalysisRequest } from "../../lib/analyze/request-store";
 import { useAnalysisStream } from "../../lib/analyze/use-analysis-stream";
 import { ResultLayout } from "../results/result-layout";
+import { SavableResult } from "../saved/savable-result";
 import { RunButton } from "../shell/run-button";
 import { AnalysisFailure } from "./analysis-failure";
-import { AnalysisReceiptView } from "./analysis-receipt-view";
 import { DIAGNOSTICS_SECTION_ID } from "./receipt/diagnostics-section";
 import { StreamingReceipt } from "./receipt/streaming-receipt";
 
@@ -46,11 +46,10 @@ function AnalysisAttempt({ request, onRetry }: { request: AnalysisRequest; onRet
 
   if (state.status === "done") {
     return (
-      <AnalysisReceiptView
-        spec={spec}
-        result={state.result}
+      <SavableResult
+        content={{ type: "analysis", spec, result: state.result }}
         initialViewState={INITIAL_VIEW_STATE}
-        actions={<EditButton variant="secondary" />}
+        editButton={<EditButton variant="secondary" />}
       />
     );
   }

@@ -1,0 +1,1 @@
+export { SavedItemScreen as default } from "../../../components/saved/saved-item-screen";

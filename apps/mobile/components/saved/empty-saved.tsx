@@ -1,0 +1,52 @@
+import {
+  BookmarkIcon,
+  EmptyState,
+  ListCard,
+  ListRow,
+  RefreshCwIcon,
+  Section,
+  WifiOffIcon,
+} from "@signal-caller/ui";
+
+import { useIsElite } from "../../lib/session/session-store";
+
+export const EMPTY_MESSAGE = "Nothing saved yet — save a result to track it through the season.";
+
+const BENEFITS = [
+  {
+    icon: BookmarkIcon,
+    title: "Pick up where you left off",
+    subtitle: "Results reopen as you left them, on any device.",
+  },
+  {
+    icon: RefreshCwIcon,
+    title: "See what moved",
+    subtitle: "When new games come in, one tap updates the answer.",
+  },
+  {
+    icon: WifiOffIcon,
+    title: "Open them anywhere",
+    subtitle: "They work offline, and opening one never uses a run.",
+  },
+];
+
+export function EmptySaved() {
+  const isElite = useIsElite();
+  return (
+    <>
+      <EmptyState
+        icon={BookmarkIcon}
+        variant={isElite ? "neutral" : "elite"}
+        title={isElite ? undefined : "Saving is part of Elite"}
+        message={EMPTY_MESSAGE}
+      />
+      <Section label="Why save">
+        <ListCard>
+          {BENEFITS.map((benefit) => (
+            <ListRow key={benefit.title} {...benefit} />
+          ))}
+        </ListCard>
+      </Section>
+    </>
+  );
+}
