@@ -1,0 +1,109 @@
+"""Assigns every token to exactly one term: a phrase, a name, a harmless word or an unknown word."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
+
+from signal_caller.ask.meanings import Cue, Meaning
+from signal_caller.ask.name_index import NameIndex
+from signal_caller.ask.parser.terms import Term
+from signal_caller.ask.parser.tokens import Token
+from signal_caller.ask.vocabulary.harmless import CONDITION_LINKS, CONDITION_OPENERS, HARMLESS_WORDS
+from signal_caller.ask.vocabulary.phrases import ENTRIES, generate_possible_phrases
+from signal_caller.ask.vocabulary.spellings import CLAUSE_BREAK
+from signal_caller.dataset.names import SUFFIX_WORDS
+
+MAX_NAME_WORD_COUNT = 4
+# A phrase of the vocabulary beats a name that has the same tokens.
+NAME_RANK = len(ENTRIES)
+
+
+@dataclass(frozen=True)
+class Match:
+    # Token indexes; `end` is exclusive.
+    start: int
+    end: int
+    meaning: Meaning
+    rank: int = NAME_RANK
+
+
+def tag_tokens(tokens: Sequence[Token], names: NameIndex) -> list[Term]:
+    """Return the terms in order. Harmless words become the `prefix` of the next term."""
+    words = [token.word for token in tokens]
+    matches = [*_find_phrases(words), *_find_names(words, names)]
+    terms = []
+    prefix: list[str] = []
+    for match in _flag_vague_conditions(words, _cover_words(words, matches)):
+        term = _build_term(tokens, match, tuple(prefix))
+        if term.meaning is Cue.HARMLESS:
+            prefix.append(term.text)
+        else:
+            terms.append(term)
+            prefix = []
+    return terms
+
+
+def _build_term(tokens: Sequence[Token], match: Match, prefix: tuple[str, ...]) -> Term:
+    span = tokens[match.start : match.end]
+    return Term(
+        meaning=match.meaning,
+        text=" ".join(token.word for token in span),
+        source=" ".join(token.source for token in span if token.source),
+        prefix=prefix,
+        next_word=tokens[match.end].word if match.end < len(tokens) else "",
+        sentence_index=span[0].sentence_index,
+    )
+
+
+def _find_phrases(words: list[str]) -> Iterator[Match]:
+    text = f" {' '.join(words)} "
+    for phrase in generate_possible_phrases(words):
+        for match in phrase.pattern.finditer(text):
+            start, end = (text.count(" ", 0, offset) for offset in match.span())
+            meaning = phrase.meaning
+            if callable(meaning):
+                meaning = meaning(match.group().lstrip())
+            yield Match(start, end, meaning, phrase.rank)
+
+
+def _find_names(words: list[str], names: NameIndex) -> Iterator[Match]:
+    for start in range(len(words)):
+        for end in range(start + 1, min(start + MAX_NAME_WORD_COUNT, len(words)) + 1):
+            key = "".join(words[start:end])
+            if key not in names.references and key.removesuffix("s") in names.full_name_keys:
+                # A possessive without its apostrophe, even if it spells a team: "AJ Browns".
+                key = key.removesuffix("s")
+            if key not in names.references:
+                continue
+            # Keys have no spaces, so "Nix on" must not become Nixon.
+            if HARMLESS_WORDS.isdisjoint(words[start:end]) or key in names.full_name_keys:
+                has_suffix = not SUFFIX_WORDS.isdisjoint(words[end : end + 1])
+                yield Match(start, end + has_suffix, names.references[key], NAME_RANK + has_suffix)
+
+
+def _cover_words(words: list[str], matches: list[Match]) -> list[Match]:
+    """Choose matches that do not overlap, longest first, and add one for each remaining word."""
+    free_indexes = set(range(len(words)))
+    chosen = []
+    for match in sorted(matches, key=lambda item: (item.start - item.end, item.start, item.rank)):
+        indexes = range(match.start, match.end)
+        if free_indexes.issuperset(indexes):
+            free_indexes.difference_update(indexes)
+            chosen.append(match)
+    for index in free_indexes:
+        meaning = Cue.HARMLESS if words[index] in HARMLESS_WORDS else Cue.UNKNOWN
+        chosen.append(Match(index, index + 1, meaning))
+    return sorted(chosen, key=lambda match: match.start)
+
+
+def _flag_vague_conditions(words: list[str], matches: list[Match]) -> Iterator[Match]:
+    """Mark harmless words as unknown where they state a condition: "when the team is [bad]"."""
+    is_in_condition = False
+    for match in matches:
+        text = " ".join(words[match.start : match.end])
+        if match.meaning is not Cue.HARMLESS or text == CLAUSE_BREAK:
+            is_in_condition = False
+        elif text in CONDITION_OPENERS:
+            is_in_condition = True
+        elif is_in_condition and text not in CONDITION_LINKS:
+            match = replace(match, meaning=Cue.UNKNOWN)
+        yield match
