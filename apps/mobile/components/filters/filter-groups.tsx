@@ -86,7 +86,7 @@ function LockedGroup({ group, onPress }: { group: FieldGroup; onPress: () => voi
       icon={GROUP_ICONS[group.id]}
       title={group.label}
       trailing={<Badge variant="warning" icon={LockIcon} label="Elite" />}
-      accessibleName={`${group.label}, locked, Elite`}
+      accessibleName={`${group.label}, Elite, locked`}
       onPress={onPress}
     />
   );

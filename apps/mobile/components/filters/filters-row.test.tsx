@@ -60,14 +60,14 @@ describe("Free", () => {
   test("every other group is locked", async () => {
     await openSheet("free");
 
-    expect(screen.getAllByRole("button", { name: /, locked, Elite$/ })).toHaveLength(8);
+    expect(screen.getAllByRole("button", { name: /, Elite, locked$/ })).toHaveLength(8);
   });
 
   test("a locked group opens the Paywall and keeps the choices made so far", async () => {
     const onChange = await openSheet("free");
 
     await pressControl("checkbox", "Home");
-    await pressControl("button", "Weather, locked, Elite");
+    await pressControl("button", "Weather, Elite, locked");
 
     expect(getCurrentHref()).toBe("/paywall?reason=filters");
     expect(onChange).toHaveBeenCalledWith(buildGameSelection(HOME_FILTER));
@@ -127,7 +127,7 @@ describe("Elite", () => {
     const onChange = await openSheet("elite");
 
     await pressControl("button", "Team and quarterback");
-    await pressControl("checkbox", "Kyler Murray, 1 game");
+    await pressControl("checkbox", "Kyler Murray · 1 game");
     await pressControl("button", "Apply 1 filter");
 
     expect(onChange).toHaveBeenCalledWith(
@@ -149,8 +149,8 @@ describe("Elite", () => {
     await pressControl("checkbox", "Passer I, 2 games");
     await pressControl("button", "Done");
 
-    expect(screen.getByRole("checkbox", { name: "Passer I, 2 games" })).toBeChecked();
-    expect(screen.queryByRole("checkbox", { name: "Passer H, 2 games" })).not.toBeOnTheScreen();
+    expect(screen.getByRole("checkbox", { name: "Passer I · 2 games" })).toBeChecked();
+    expect(screen.queryByRole("checkbox", { name: "Passer H · 2 games" })).not.toBeOnTheScreen();
   });
 
   test("a range can be added for any stat of the position", async () => {

@@ -29,8 +29,8 @@ interface SelectionProps {
   onChange: (values: FieldValue[]) => void;
 }
 
-function getAccessibleName({ label, gameCount }: LevelOption): string {
-  return gameCount === undefined ? label : `${label}, ${formatCount(gameCount, "game")}`;
+function formatOption({ label, gameCount }: LevelOption): string {
+  return joinDetails(label, gameCount !== undefined && formatCount(gameCount, "game"));
 }
 
 function LevelChips({
@@ -53,8 +53,7 @@ function LevelChips({
           <Chip
             key={String(option.value)}
             role="checkbox"
-            label={joinDetails(option.label, option.gameCount?.toString())}
-            accessibleName={getAccessibleName(option)}
+            label={formatOption(option)}
             isSelected={values.includes(option.value)}
             onPress={() => toggleLevel(option.value)}
           />

@@ -1,10 +1,10 @@
 import type { Catalog, CatalogStat } from "@signal-caller/api-client/schema";
-import { Chip, ChipGroup, ChevronDownIcon, Section, Sheet, Text } from "@signal-caller/ui";
+import { Chip, ChipGroup, Section, Sheet, Text, TextLink } from "@signal-caller/ui";
 import { useState } from "react";
 
-import { getPositionStats, type Position } from "../../lib/filters/catalog";
+import type { Position } from "../../lib/filters/catalog";
 import { setScoringStatId, useScoringStatId } from "../../lib/filters/scoring-store";
-import { getFeaturedStats } from "../../lib/filters/stat-choices";
+import { getFeaturedStats, getSortedStats } from "../../lib/filters/stat-choices";
 
 interface StatPickerProps {
   catalog: Catalog;
@@ -31,7 +31,7 @@ export function StatPicker({
   const isDisabled = (stat: CatalogStat) => isPlayLevel && stat.granularity === "game";
 
   const scoringStatId = isScoringStat(value) ? value : preferredScoringStatId;
-  const stats = getPositionStats(catalog, position);
+  const stats = getSortedStats(catalog, position);
   const sheetSections = [
     { title: "Fantasy points", stats: stats.filter((stat) => isScoringStat(stat.id)) },
     { title: "Box score and usage", stats: stats.filter((stat) => !isScoringStat(stat.id)) },
@@ -59,15 +59,12 @@ export function StatPicker({
   }
 
   return (
-    <Section label={label}>
+    <Section
+      label={label}
+      action={<TextLink label="More stats" size="small" onPress={() => setIsSheetOpen(true)} />}
+    >
       <ChipGroup role="radiogroup" label={label}>
         {getFeaturedStats(catalog, position, scoringStatId, [value]).map(renderChip)}
-        <Chip
-          label="More"
-          accessibleName="More stats"
-          trailingIcon={ChevronDownIcon}
-          onPress={() => setIsSheetOpen(true)}
-        />
       </ChipGroup>
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title="Pick a stat">
         {sheetSections.map((section) => (

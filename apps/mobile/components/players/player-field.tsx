@@ -28,8 +28,6 @@ export function PlayerField({ value, onChange }: PlayerFieldProps) {
           <ListRow
             leading={<IconAvatar icon={SearchIcon} isHighlighted />}
             title="Pick a player"
-            subtitle="Search by name"
-            accessibleName="Pick a player"
             onPress={openPicker}
           />
         )}

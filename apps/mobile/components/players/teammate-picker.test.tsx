@@ -30,7 +30,7 @@ async function renderPicker(teammates: Teammate[]) {
 test("a teammate is offered with his games with and without", async () => {
   const onSelect = await renderPicker([HARRISON, CHASE]);
 
-  await pressControl("button", "Marvin Harrison Jr., WR · ARI, 6 games without, 32 with");
+  await pressControl("button", "Marvin Harrison Jr., WR · ARI, 6 without, 32 with");
 
   expect(onSelect).toHaveBeenCalledWith(HARRISON);
 });

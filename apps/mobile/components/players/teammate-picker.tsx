@@ -2,7 +2,6 @@ import { type PlayerScope, useTeammates } from "@signal-caller/api-client/player
 import type { PlayerSummary, Teammate } from "@signal-caller/api-client/schema";
 import {
   EmptyState,
-  formatCount,
   formatSpan,
   joinDetails,
   Notice,
@@ -20,7 +19,7 @@ import { SearchModal, SearchSkeleton } from "./search-modal";
 
 function TeammateRow({ teammate, onPress }: { teammate: Teammate; onPress: () => void }) {
   const { name, gamesWith, gamesWithout } = teammate;
-  const gameCounts = `${formatCount(gamesWithout, "game")} without, ${gamesWith} with`;
+  const gameCounts = `${gamesWithout} without, ${gamesWith} with`;
   return (
     <PlayerRow
       player={teammate}
@@ -28,7 +27,11 @@ function TeammateRow({ teammate, onPress }: { teammate: Teammate; onPress: () =>
       onPress={onPress}
       trailing={
         <YStack alignItems="flex-end" gap="$xxs">
-          <Text variant="bodyStrong" tone={gamesWithout > 0 ? "sideB" : "muted"} isTabular>
+          <Text
+            variant="bodyStrong"
+            tone={hasGamesOnBothSides(teammate) ? "sideB" : "muted"}
+            isTabular
+          >
             {gamesWithout} without
           </Text>
           <Text variant="caption" tone="muted" isTabular>

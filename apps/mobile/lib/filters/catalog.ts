@@ -17,6 +17,7 @@ export interface FieldGroup {
   fields: CatalogField[];
 }
 
+export const SCORE_MARGIN_FIELD_ID = "scoreMargin";
 export const SEASON_FIELD_ID = "season";
 
 export function findField(catalog: Catalog, fieldId: string): CatalogField | undefined {

@@ -1,6 +1,6 @@
 import type { Catalog, CatalogStat } from "@signal-caller/api-client/schema";
 
-import { findStat, getMainStatIds, type Position } from "./catalog";
+import { findStat, getMainStatIds, getPositionStats, type Position } from "./catalog";
 import { getScoringStatId } from "./scoring-store";
 
 const FEATURED_MAIN_STAT_COUNT = 2;
@@ -12,9 +12,16 @@ export function getFeaturedStats(
   scoringStatId: string,
   extraStatIds: string[],
 ): CatalogStat[] {
-  const mainStatIds = getMainStatIds(catalog, position).slice(0, FEATURED_MAIN_STAT_COUNT);
+  const candidateIds = position ? getMainStatIds(catalog, position) : catalog.scoringStatIds;
+  const mainStatIds = candidateIds.slice(0, FEATURED_MAIN_STAT_COUNT);
   const statIds = new Set([scoringStatId, ...mainStatIds, ...extraStatIds]);
   return [...statIds].flatMap((statId) => findStat(catalog, statId) ?? []);
+}
+
+/** Returns the stats that fit `position`, its main stats first. */
+export function getSortedStats(catalog: Catalog, position: Position | null): CatalogStat[] {
+  const mainStats = getMainStatIds(catalog, position).flatMap((id) => findStat(catalog, id) ?? []);
+  return [...new Set([...mainStats, ...getPositionStats(catalog, position)])];
 }
 
 /** Returns `statId` if it fits `position`, and otherwise the user's fantasy-points stat. */

@@ -2,41 +2,60 @@ import type {
   CatalogCategoricalField,
   CatalogNumericField,
 } from "@signal-caller/api-client/schema";
-import { formatSigned } from "@signal-caller/ui";
+import { formatNumber } from "@signal-caller/ui";
 
 import { type Bounds, parseBounds } from "./bounds";
-import type { CatalogField, FieldValue } from "./catalog";
+import { type CatalogField, type FieldValue, SCORE_MARGIN_FIELD_ID } from "./catalog";
 import { hasPlayerLevels } from "./levels";
 
 const MAX_LISTED_LEVEL_COUNT = 3;
 
 /** Optional help for the fields whose label does not say everything. */
 export const FIELD_HINTS: Partial<Record<string, string>> = {
-  tempF: "Indoor games are left out.",
-  windMph: "Indoor games are left out.",
+  tempF: "Using this leaves out indoor games.",
+  windMph: "Using this leaves out indoor games.",
   primeTime: "Prime time kicks off at 7 pm Eastern or later.",
-  scoreMargin: "Before the snap. Below zero, his team is trailing.",
-  quarterback: "The quarterback who took the most snaps in the game.",
+  scoreMargin: "His team’s lead before the snap.",
+  quarterback: "Whoever took the most snaps in the game.",
 };
 
 export function isCalendarField(field: CatalogNumericField): boolean {
   return field.group === "weeks";
 }
 
-export function formatBound(field: CatalogNumericField, bound: number): string {
-  const isSigned = field.sliderRange[0] < 0 || bound < 0;
-  const prefix = field.id === "week" ? "Week " : "";
-  return `${prefix}${isSigned ? formatSigned(bound, 0) : bound}${field.suffix}`;
+function formatLead(lead: number): string {
+  if (lead === 0) return "tied";
+  return lead > 0 ? `up ${lead}` : `down ${-lead}`;
 }
 
-/** Returns "Any", "40°F or less", "Week 10 or later" or "5 to 9". */
+export function formatBound(field: CatalogNumericField, bound: number): string {
+  if (field.id === SCORE_MARGIN_FIELD_ID) return formatLead(bound);
+  const prefix = field.id === "week" ? "Week " : "";
+  return `${prefix}${bound < 0 ? formatNumber(bound, 0) : bound}${field.suffix}`;
+}
+
+/** Returns the words for the values below and above `bound`. */
+function getComparatives(field: CatalogNumericField, bound: number): [string, string] {
+  if (field.id === SCORE_MARGIN_FIELD_ID) {
+    return [bound < 0 ? "more" : "worse", bound > 0 ? "more" : "better"];
+  }
+  return isCalendarField(field) ? ["earlier", "later"] : ["less", "more"];
+}
+
+function formatRange(field: CatalogNumericField, [minimum, maximum]: Bounds): string {
+  const firstBound = minimum ?? maximum;
+  if (firstBound === null) return "any";
+  const text = formatBound(field, firstBound);
+  const [below, above] = getComparatives(field, firstBound);
+  if (minimum === null) return `${text} or ${below}`;
+  if (maximum === null) return `${text} or ${above}`;
+  return minimum === maximum ? text : `${text} to ${formatBound(field, maximum)}`;
+}
+
+/** Returns "Any", "40°F or less", "Week 10 or later", "Down 7 or more" or "5 to 9". */
 export function formatBounds(field: CatalogNumericField, bounds: Bounds): string {
-  const [minimum, maximum] = bounds.map((bound) => bound !== null && formatBound(field, bound));
-  const isCalendar = isCalendarField(field);
-  if (minimum && maximum) return minimum === maximum ? minimum : `${minimum} to ${maximum}`;
-  if (minimum) return `${minimum} or ${isCalendar ? "later" : "more"}`;
-  if (maximum) return `${maximum} or ${isCalendar ? "earlier" : "less"}`;
-  return "Any";
+  const text = formatRange(field, bounds);
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Returns "Home", "3rd or 4th down" or "Bills and 3 more", in the field's natural order. */

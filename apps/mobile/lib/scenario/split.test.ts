@@ -14,6 +14,7 @@ test.each([
   ["tempF", [null, 40], "40°F or less vs over 40°F"],
   ["windMph", [15, null], "15 mph or more vs under 15 mph"],
   ["week", [10, null], "Week 10 or later vs before Week 10"],
+  ["scoreMargin", [null, -7], "Down 7 or more vs other scores"],
   ["season", [2025, 2025], "2025 vs the rest"],
 ])("the default split by %s is %j: %s", (fieldId, expectedValues, expectedText) => {
   const field = getCatalogField(fieldId);

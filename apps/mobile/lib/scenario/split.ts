@@ -13,6 +13,7 @@ import {
   type FieldGroup,
   type FieldValue,
   groupFields,
+  SCORE_MARGIN_FIELD_ID,
 } from "../filters/catalog";
 import { hasPlayerLevels } from "../filters/levels";
 import { formatBound, formatBounds, formatLevels, isCalendarField } from "../filters/wording";
@@ -82,6 +83,9 @@ export function createDefaultSplit(field: CatalogField, context: SplitContext): 
 }
 
 function formatComplement(field: CatalogNumericField, [minimum, maximum]: Bounds): string {
+  if (field.id === SCORE_MARGIN_FIELD_ID) {
+    return "other scores";
+  }
   const isCalendar = isCalendarField(field);
   if (minimum === null && maximum !== null) {
     return `${isCalendar ? "after" : "over"} ${formatBound(field, maximum)}`;

@@ -10,7 +10,7 @@ import {
 
 import type { GameSelection } from "../../../lib/filters/game-selection";
 import { changePlayer, getDraftFields, type ScenarioDraft } from "../../../lib/scenario/draft";
-import type { ScenarioFormMethods } from "../../../lib/scenario/use-scenario-form";
+import type { ScenarioForm } from "../../../lib/scenario/use-scenario-form";
 import { FiltersRow } from "../../filters/filters-row";
 import { SeasonsRow } from "../../filters/seasons-row";
 import { StatPicker } from "../../filters/stat-picker";
@@ -25,7 +25,7 @@ const MODE_OPTIONS = [
 
 interface BuilderFieldsProps {
   catalog: Catalog;
-  form: ScenarioFormMethods;
+  form: ScenarioForm["form"];
   draft: ScenarioDraft;
 }
 

@@ -44,7 +44,7 @@ function GameCounts({ preview: { sideA, sideB, minGameCount }, mode, isStale }: 
       <SplitMeter countA={sideA.n} countB={sideB.n} />
       {Math.min(sideA.n, sideB.n) < minGameCount && (
         <Text variant="caption" tone="warning" paddingTop="$xs">
-          A verdict needs {minGameCount} games on each side. Try more seasons.
+          A verdict needs {minGameCount} games on each side.
         </Text>
       )}
     </YStack>

@@ -43,7 +43,7 @@ function renderBuilder(draft?: Partial<ScenarioDraft>) {
 
 async function openSplitPicker(draft: Partial<ScenarioDraft> = {}) {
   await renderBuilder({ mode: "split", ...draft });
-  await pressControl("button", "Pick a split");
+  await pressControl("button", /^Pick a split/);
 }
 
 function getRunButton() {
@@ -150,7 +150,7 @@ describe("split", () => {
     await pressControl("radio", /^Quarterback, Jacoby Brissett vs/);
 
     expect(
-      await screen.findByRole("checkbox", { name: "Jacoby Brissett, 22 games" }),
+      await screen.findByRole("checkbox", { name: "Jacoby Brissett · 22 games" }),
     ).toBeChecked();
   });
 
@@ -208,7 +208,7 @@ describe("draft", () => {
     await pressControl("button", /^Player: /);
     await pressControl("button", /^Jared Goff/);
 
-    expect(screen.getByRole("button", { name: "Pick a teammate" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /^Pick a teammate/ })).toBeOnTheScreen();
     expect(getRunButton()).toBeDisabled();
   });
 

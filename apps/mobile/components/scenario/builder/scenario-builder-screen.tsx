@@ -20,7 +20,8 @@ import { GameCountPreview } from "./game-count-preview";
 const TITLE = "New Scenario";
 
 function ScenarioBuilder({ catalog }: { catalog: Catalog }) {
-  const { form, draft, spec, issue } = useScenarioForm(catalog);
+  const { form, draft, spec, issues } = useScenarioForm(catalog);
+  const [issue] = issues;
   const { startRun, isRunning, retryableError } = useScenarioRun(spec);
   const hasDraft = useHasScenarioDraft();
 

@@ -4,6 +4,7 @@ import { Chip, ChipGroup, Text, YStack } from "@signal-caller/ui";
 import { parseBounds } from "../../../lib/filters/bounds";
 import { type CatalogField, type FieldValue, SEASON_FIELD_ID } from "../../../lib/filters/catalog";
 import { getPlayerScope } from "../../../lib/filters/game-selection";
+import { hasPlayerLevels } from "../../../lib/filters/levels";
 import type { ScenarioDraft } from "../../../lib/scenario/draft";
 import { getSplitLevels } from "../../../lib/scenario/split";
 import { FieldHint } from "../../filters/field-hint";
@@ -27,7 +28,7 @@ function LevelSplitEditor({
   return (
     <>
       <Text variant="bodyStrong">Side to test</Text>
-      {levels.length === 2 ? (
+      {levels.length === 2 && !hasPlayerLevels(field) ? (
         <ChipGroup role="radiogroup" label={field.label}>
           {levels.map(({ value, label }) => (
             <Chip

@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { findSplitField } from "../../../lib/scenario/draft";
 import { createDefaultSplit, formatSplit } from "../../../lib/scenario/split";
-import { GROUP_ICONS } from "../../filters/group-icons";
+import { getFieldIcon } from "../../filters/group-icons";
 import { IconAvatar } from "../../players/icon-avatar";
 import { SplitEditor } from "./split-editor";
 import { SplitPicker, type SplitProps } from "./split-picker";
@@ -22,7 +22,6 @@ function EmptySplitRow({
         leading={<IconAvatar icon={GitCompareArrowsIcon} isHighlighted />}
         title="Pick a split"
         subtitle="Venue, weather, score and more"
-        accessibleName="Pick a split"
         onPress={onPress}
       />
       <Suggestions
@@ -47,7 +46,7 @@ export function SplitField(props: SplitProps) {
       {field ? (
         <ListCard>
           <ListRow
-            leading={<IconAvatar icon={GROUP_ICONS[field.group]} isHighlighted={false} />}
+            leading={<IconAvatar icon={getFieldIcon(field)} isHighlighted={false} />}
             title={field.label}
             subtitle={formatSplit(field, values)}
             accessibleName={`Split: ${field.label}, ${formatSplit(field, values)}`}

@@ -14,7 +14,7 @@ import {
   getSplitGroups,
   type Split,
 } from "../../../lib/scenario/split";
-import { GROUP_ICONS } from "../../filters/group-icons";
+import { getFieldIcon } from "../../filters/group-icons";
 import { OfflineBanner } from "../../shell/offline-banner";
 
 export interface SplitProps {
@@ -44,7 +44,7 @@ function SplitOption({ catalog, draft, field, onChange }: SplitProps & { field: 
   return (
     <ListRow
       role="radio"
-      icon={GROUP_ICONS[field.group]}
+      icon={getFieldIcon(field)}
       title={field.label}
       subtitle={disabledReason ?? formatSplit(field, split.values)}
       isSelected={currentSplit !== null}

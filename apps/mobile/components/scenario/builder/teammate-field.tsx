@@ -24,7 +24,6 @@ function EmptyTeammateRow({ subtitle, onPress }: { subtitle: string; onPress?: (
       leading={<IconAvatar icon={UserPlusIcon} isHighlighted={isEnabled} />}
       title="Pick a teammate"
       subtitle={subtitle}
-      accessibleName="Pick a teammate"
       isDisabled={!isEnabled}
       onPress={onPress}
     />
