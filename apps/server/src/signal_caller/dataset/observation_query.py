@@ -107,8 +107,12 @@ def build_count_statement(query: ObservationQuery) -> Select[Any]:
     """Select `game_count` and the distinct values of each game-level field, reading no play."""
     games = _select_games(query).subquery()
     field_ids = [item.id for item in query.fields if item.granularity == "game"]
-    return select(func.count().label("game_count")).select_from(games).add_columns(
-        *(func.count(games.c[field_id].distinct()).label(field_id) for field_id in field_ids)
+    return (
+        select(func.count().label("game_count"))
+        .select_from(games)
+        .add_columns(
+            *(func.count(games.c[field_id].distinct()).label(field_id) for field_id in field_ids)
+        )
     )
 
 
