@@ -4,7 +4,7 @@ import { usePendingViews } from "../../lib/saved/pending-views";
 import { buildErrorBody, fakeApi } from "../../test/fake-api";
 import { serveSavedItems } from "../../test/fake-saved-api";
 import { buildAnalysisResult, buildAnalysisSpec } from "../../test/fixtures/analyze";
-import { pressButton } from "../../test/press";
+import { pressControl } from "../../test/press";
 import { advanceTime, getCurrentHref, renderScreen } from "../../test/render";
 import { SavableResult } from "./savable-result";
 
@@ -21,13 +21,13 @@ async function renderResult(plan: "free" | "elite" = "elite") {
 }
 
 async function saveResult() {
-  await pressButton("Save");
+  await pressControl("button", "Save");
   await screen.findByRole("button", { name: "Saved. Rename or delete" });
 }
 
 test("saves the result with its expanded section in one tap", async () => {
   const serverItems = await renderResult();
-  await pressButton(/^Diagnostics/);
+  await pressControl("button", /^Diagnostics/);
 
   await saveResult();
 
@@ -54,9 +54,9 @@ test("offers Save again after the item is deleted", async () => {
   await renderResult();
   await saveResult();
 
-  await pressButton("Saved. Rename or delete");
-  await pressButton("Delete");
-  await pressButton("Delete item");
+  await pressControl("button", "Saved. Rename or delete");
+  await pressControl("button", "Delete");
+  await pressControl("button", "Delete item");
 
   expect(await screen.findByRole("button", { name: "Save" })).toBeEnabled();
 });
@@ -64,7 +64,7 @@ test("offers Save again after the item is deleted", async () => {
 test("opens the Paywall for a Free user without a request", async () => {
   await renderResult("free");
 
-  await pressButton("Save");
+  await pressControl("button", "Save");
 
   expect(getCurrentHref()).toBe("/paywall?reason=save");
   expect(fakeApi.history.post).toEqual([]);
@@ -74,7 +74,7 @@ test("opens the Paywall when the server reports that Elite has lapsed", async ()
   await renderResult();
   fakeApi.onPost("/saved").reply(403, buildErrorBody("elite_required"));
 
-  await pressButton("Save");
+  await pressControl("button", "Save");
 
   expect(getCurrentHref()).toBe("/paywall?reason=save");
 });
@@ -83,7 +83,7 @@ test("explains a full list", async () => {
   await renderResult();
   fakeApi.onPost("/saved").reply(409, buildErrorBody("saved_limit_reached"));
 
-  await pressButton("Save");
+  await pressControl("button", "Save");
 
   expect(await screen.findByText(/Your Saved list is full/)).toBeOnTheScreen();
 });
@@ -92,8 +92,8 @@ test("repeats a failed save with the same id", async () => {
   await renderResult();
   fakeApi.onPost("/saved").timeout();
 
-  await pressButton("Save");
-  await pressButton("Save");
+  await pressControl("button", "Save");
+  await pressControl("button", "Save");
 
   const [firstId, secondId] = fakeApi.history.post.map(({ data }) => JSON.parse(data).id);
   expect([firstId, secondId]).toEqual([expect.any(String), firstId]);

@@ -14,7 +14,7 @@ import {
   buildScenarioResult,
   buildScenarioSide,
 } from "../../test/fixtures/scenario-result";
-import { pressButton } from "../../test/press";
+import { pressControl } from "../../test/press";
 import { getCurrentHref, renderScreen } from "../../test/render";
 import { SavedItemScreen } from "./saved-item-screen";
 
@@ -49,7 +49,7 @@ test("reopens at the saved section and offset without a run", async () => {
 test("Edit and rerun opens the builder with the saved inputs", async () => {
   await openItem(buildSavedScenario());
 
-  await pressButton("Edit and rerun");
+  await pressControl("button", "Edit and rerun");
 
   expect(getCurrentHref()).toBe("/scenario/new");
   expect(getScenarioDraft()).toMatchObject({
@@ -61,9 +61,9 @@ test("Edit and rerun opens the builder with the saved inputs", async () => {
 test("leaves the screen after the item is deleted", async () => {
   await openItem(buildSavedScenario());
 
-  await pressButton("Options");
-  await pressButton("Delete");
-  await pressButton("Delete item");
+  await pressControl("button", "Options");
+  await pressControl("button", "Delete");
+  await pressControl("button", "Delete item");
 
   await waitFor(() => expect(getCurrentHref()).toBe("/"));
 });
@@ -97,7 +97,7 @@ describe("with new data", () => {
     const serverItems = await openItem(OUTDATED_SCENARIO);
     fakeApi.onPost("/scenario/run").reply(200, NEW_RESULT);
 
-    await pressButton("Update result");
+    await pressControl("button", "Update result");
 
     expect(
       await screen.findByText("2 more games. Probably noise → Likely effect"),
@@ -111,7 +111,7 @@ describe("with new data", () => {
     await openItem(buildSavedAnalysis({ hasNewData: true, result }));
     jest.mocked(streamAnalysis).mockResolvedValueOnce({ ...result, gameCount: 63, r2: 0.081 });
 
-    await pressButton("Update result");
+    await pressControl("button", "Update result");
 
     expect(await screen.findByText("1 more game. R² 0.06 → 0.08")).toBeOnTheScreen();
   });
@@ -121,9 +121,9 @@ describe("with new data", () => {
     fakeApi.onPost("/scenario/run").reply(200, NEW_RESULT);
     fakeApi.onPatch(ITEM_URL_PATTERN).reply(500, buildErrorBody("internal_error"));
 
-    await pressButton("Update result");
+    await pressControl("button", "Update result");
     await screen.findByText(/Something went wrong/);
-    await pressButton("Try again");
+    await pressControl("button", "Try again");
 
     const keys = fakeApi.history.post.map(({ headers }) => headers?.["Idempotency-Key"]);
     expect(keys).toEqual([expect.any(String), keys[0]]);

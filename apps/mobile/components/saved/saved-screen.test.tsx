@@ -3,7 +3,7 @@ import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-na
 import { buildErrorBody, fakeApi } from "../../test/fake-api";
 import { ITEM_URL_PATTERN, serveSavedItems } from "../../test/fake-saved-api";
 import { buildSavedAnalysis, buildSavedScenario } from "../../test/fixtures/saved";
-import { pressButton } from "../../test/press";
+import { pressControl } from "../../test/press";
 import { getCurrentHref, renderScreen } from "../../test/render";
 import { RecentSavedItems } from "./recent-saved-items";
 import { SavedScreen } from "./saved-screen";
@@ -27,8 +27,8 @@ async function renderList(plan: "free" | "elite" = "elite") {
 }
 
 async function chooseOption(name: string) {
-  await pressButton("Options for Reed without Cole");
-  await pressButton(name);
+  await pressControl("button", "Options for Reed without Cole");
+  await pressControl("button", name);
 }
 
 async function enterTitle(title: string) {
@@ -46,7 +46,7 @@ describe("list", () => {
   test("opens the pressed item", async () => {
     await renderList();
 
-    await pressButton(SCENARIO_ROW);
+    await pressControl("button", SCENARIO_ROW);
 
     expect(getCurrentHref()).toBe("/saved/scenario-1");
   });
@@ -66,7 +66,7 @@ describe("list", () => {
   test("filters by type", async () => {
     await renderList();
 
-    await userEvent.press(screen.getByRole("radio", { name: "Scenarios" }));
+    await pressControl("radio", "Scenarios");
 
     expect(getRowNames()).toEqual([SCENARIO_ROW]);
   });
@@ -75,7 +75,7 @@ describe("list", () => {
     await renderList();
     await fireEvent.changeText(screen.getByRole("searchbox"), "100%");
 
-    await pressButton("Show all");
+    await pressControl("button", "Show all");
 
     expect(getRowNames()).toHaveLength(2);
   });
@@ -92,7 +92,7 @@ describe("list", () => {
     serveSavedItems([]);
     await renderScreen(<SavedScreen />, { plan: "free" });
 
-    await userEvent.press(await screen.findByRole("button", { name: "Save results with Elite" }));
+    await pressControl("button", "Save results with Elite");
 
     expect(getCurrentHref()).toBe("/paywall?reason=save");
   });
@@ -114,7 +114,7 @@ describe("rename", () => {
     const serverItems = await renderList();
     await enterTitle("  Flex\ncall ");
 
-    await pressButton("Save name");
+    await pressControl("button", "Save name");
 
     expect(await screen.findByRole("button", { name: /^Flex call, / })).toBeOnTheScreen();
     expect(serverItems.get("scenario-1")?.title).toBe("Flex call");
@@ -127,7 +127,7 @@ describe("rename", () => {
     await renderList();
     await enterTitle(title);
 
-    await pressButton("Save name");
+    await pressControl("button", "Save name");
 
     expect(await screen.findByText(expectedError)).toBeOnTheScreen();
     expect(fakeApi.history.patch).toEqual([]);
@@ -138,7 +138,7 @@ describe("rename", () => {
     fakeApi.onPatch(ITEM_URL_PATTERN).networkError();
     await enterTitle("Flex call");
 
-    await pressButton("Save name");
+    await pressControl("button", "Save name");
 
     expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue("Flex call")).toBeOnTheScreen();
@@ -148,8 +148,8 @@ describe("rename", () => {
     await renderList();
     await enterTitle("Flex call");
 
-    await pressButton("Close");
-    await pressButton("Keep editing");
+    await pressControl("button", "Close");
+    await pressControl("button", "Keep editing");
 
     expect(screen.getByDisplayValue("Flex call")).toBeOnTheScreen();
   });
@@ -160,7 +160,7 @@ describe("delete", () => {
     await renderList(plan);
     await chooseOption("Delete");
 
-    await pressButton("Delete item");
+    await pressControl("button", "Delete item");
 
     await waitFor(() => expect(getRowNames()).toEqual([ANALYSIS_ROW]));
   });
@@ -169,7 +169,7 @@ describe("delete", () => {
     const serverItems = await renderList();
     await chooseOption("Delete");
 
-    await pressButton("Cancel");
+    await pressControl("button", "Cancel");
 
     expect(serverItems.size).toBe(2);
   });
@@ -185,7 +185,7 @@ describe("after a downgrade", () => {
   test("disables Rename", async () => {
     await renderList("free");
 
-    await pressButton("Options for Reed without Cole");
+    await pressControl("button", "Options for Reed without Cole");
 
     expect(screen.getByRole("button", { name: /^Rename/ })).toBeDisabled();
   });

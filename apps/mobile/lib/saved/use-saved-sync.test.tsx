@@ -10,7 +10,7 @@ import { fakeApi } from "../../test/fake-api";
 import { ITEM_URL_PATTERN, serveSavedItems } from "../../test/fake-saved-api";
 import { buildAccount } from "../../test/fixtures/core";
 import { buildSavedAnalysis, buildSavedScenario } from "../../test/fixtures/saved";
-import { pressButton } from "../../test/press";
+import { pressControl } from "../../test/press";
 import { advanceTime, renderScreen } from "../../test/render";
 import { queryClient } from "../api/query-client";
 import { setIsOnline } from "../network/network-store";
@@ -120,7 +120,7 @@ describe("a view state changed offline", () => {
   beforeEach(async () => {
     await fillCache([ANALYSIS]);
     await startApp({ isOnline: false, itemId: ANALYSIS.id });
-    await pressButton(/^Diagnostics/);
+    await pressControl("button", /^Diagnostics/);
     await killApp();
   });
 

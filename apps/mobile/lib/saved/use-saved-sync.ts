@@ -50,7 +50,7 @@ export function useSavedSync(): void {
     const controller = new AbortController();
     void syncCache(userId, list, controller.signal);
     return () => controller.abort();
-  }, [userId, list, isOnline, dataUpdatedAt]);
+  }, [userId, list, dataUpdatedAt]);
 
   useEffect(() => {
     if (!isOnline || dataUpdatedAt === NEVER_FETCHED) return undefined;
