@@ -58,12 +58,13 @@ def run_scheduler() -> None:
     from signal_caller.config import SchedulerSettings
     from signal_caller.scheduler import run_until_interrupted
 
-    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
-    # Libraries stay at WARNING: httpx logs URLs at INFO, and Google's hold purchase tokens.
-    logging.getLogger("signal_caller").setLevel(logging.INFO)
-    signal.signal(signal.SIGTERM, signal.default_int_handler)
     with exit_on_operator_error():
-        run_until_interrupted(SchedulerSettings())
+        settings = SchedulerSettings()
+        logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+        # Libraries stay at WARNING: httpx logs URLs at INFO, and Google's hold purchase tokens.
+        logging.getLogger("signal_caller").setLevel(logging.INFO)
+        signal.signal(signal.SIGTERM, signal.default_int_handler)
+        run_until_interrupted(settings)
 
 
 @app.command()

@@ -7,7 +7,7 @@ from typing import NoReturn
 import psycopg
 import typer
 from pydantic import ValidationError
-from sqlalchemy.exc import ArgumentError, DBAPIError
+from sqlalchemy.exc import DBAPIError
 
 from signal_caller.importer.errors import DatasetImportError
 
@@ -20,8 +20,6 @@ def exit_on_operator_error() -> Iterator[None]:
         _exit_with_message(f"{error}\nThe dataset is unchanged.")
     except ValidationError as error:
         _exit_with_message(_describe_invalid_settings(error))
-    except ArgumentError:
-        _exit_with_message("DATABASE_URL must have the form postgresql://user:password@host/name")
     except DBAPIError as error:
         _exit_with_message(_describe_database_error(error.orig))
     except psycopg.Error as error:
@@ -32,7 +30,8 @@ def _describe_invalid_settings(error: ValidationError) -> str:
     problems = []
     for detail in error.errors():
         name = "_".join(map(str, detail["loc"])).upper() or "a setting"
-        problem = "is not set" if detail["type"] == "missing" else f"is invalid ({detail['msg']})"
+        cause = detail["msg"].removeprefix("Value error, ")
+        problem = "is not set" if detail["type"] == "missing" else f"is invalid ({cause})"
         problems.append(f"{name} {problem}")
     return f"{'; '.join(problems)}. .env.example lists the environment variables."
 

@@ -1,10 +1,11 @@
 """Settings, read from the environment. `.env.example` lists them."""
 
-from pathlib import Path
 from typing import Literal
 
-from pydantic import BaseModel, Field, FilePath, SecretStr
+from pydantic import BaseModel, DirectoryPath, Field, FilePath, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 from signal_caller.crontab import Crontab
 
@@ -15,6 +16,15 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: str = Field(repr=False)
+
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, database_url: str) -> str:
+        try:
+            make_url(database_url)
+        except (ArgumentError, ValueError):
+            raise ValueError("expected postgresql://user:password@host:port/name") from None
+        return database_url
 
 
 class AppStoreSettings(BaseModel):
@@ -39,7 +49,7 @@ class StoreSettings(DatabaseSettings):
 
 
 class SchedulerSettings(StoreSettings):
-    dataset_directory: Path
+    dataset_directory: DirectoryPath
     # A crontab line in US Eastern time. nflverse's stat corrections arrive by Thursday.
     import_schedule: Crontab = "0 9 * * tue,thu"
 

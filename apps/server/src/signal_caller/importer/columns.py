@@ -53,6 +53,12 @@ def _define_lookup(description: str, values_by_name: Mapping[str, str]) -> Colum
     )
 
 
+def _parse_text(values: pd.Series) -> pd.Series:
+    # PostgreSQL cannot store a NUL character.
+    text = values.astype("str")
+    return text.mask(text.str.contains("\0", regex=False))
+
+
 def _parse_fractions(values: pd.Series) -> pd.Series:
     # In a number from 0 to 1, a comma can only be a decimal comma.
     numbers = pd.to_numeric(values.astype("str").str.replace(",", "."), errors="coerce")
@@ -65,7 +71,7 @@ def _parse_hours(values: pd.Series) -> pd.Series:
     return pd.to_datetime(times, format="mixed", errors="coerce").dt.hour.astype(float)
 
 
-TEXT = ColumnType("text", lambda values: values.astype("str"))
+TEXT = ColumnType("text", _parse_text)
 TEAM = _define_lookup("a known team code", {code: code for code in TEAMS} | FRANCHISE_BY_ALIAS)
 SEASON = define_integer(1920, 9999)
 WEEK = define_integer(1, 30)

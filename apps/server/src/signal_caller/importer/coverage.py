@@ -45,12 +45,11 @@ def count_skipped_rows(sources: SeasonSources, covered_players: pd.DataFrame) ->
     """Return the number of skipped source rows by cause."""
     player_ids = sources.stats["player_id"]
     is_covered = has_match(sources.stats, covered_players.reset_index(), ["player_id"])
+    is_unmapped = sources.snap_counts["player_id"].isna()
     is_skipped_by_cause = {
         "Stats rows without a player_id": player_ids.isna(),
         "Stats rows of positions other than QB, RB, WR, TE and K": player_ids.notna() & ~is_covered,
-        "Snap count rows whose id is not in the players file": sources.snap_counts[
-            "player_id"
-        ].isna(),
+        "Snap count rows whose id is not in the players file": is_unmapped,
         "Roster rows without a gsis_id": sources.rosters["player_id"].isna(),
     }
     return {cause: int(rows.sum()) for cause, rows in is_skipped_by_cause.items() if rows.any()}

@@ -49,9 +49,10 @@ def find_quarterbacks(game_logs: pd.DataFrame) -> pd.Series:
     """Return the quarterback with the most snaps, then the most passes, by game and team."""
     # The position in that game counts too: Taysom Hill, a tight end, has started at quarterback.
     is_quarterback = (game_logs[["position", "game_position"]] == "QB").any(axis="columns")
-    ranked = game_logs[is_quarterback & game_logs["active"]].sort_values(
-        ["snaps", "pass_att", "player_id"], ascending=False
-    )
+    quarterbacks = game_logs[is_quarterback & game_logs["active"]]
+    # Each pass is a snap, also where the snap count is missing or too low.
+    quarterbacks["snaps"] = quarterbacks[["snaps", "pass_att"]].max(axis="columns")
+    ranked = quarterbacks.sort_values(["snaps", "pass_att", "player_id"], ascending=False)
     return ranked.groupby(TEAM_GAME_KEY)["player_id"].first().rename("quarterback_id")
 
 

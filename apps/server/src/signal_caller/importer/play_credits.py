@@ -5,11 +5,7 @@ import pandas as pd
 from signal_caller.importer.sources.play_by_play import KICK_PLAY_TYPES
 from signal_caller.importer.sources.player_stats import BASE_STATS
 
-BALL_CARRIER_COLUMNS = [
-    "passer_player_id",
-    "rusher_player_id",
-    "receiver_player_id",
-]
+BALL_CARRIER_COLUMNS = ["passer_player_id", "rusher_player_id", "receiver_player_id"]
 
 
 def credit_plays(plays: pd.DataFrame) -> pd.DataFrame:
@@ -70,13 +66,15 @@ def _credit_runs(plays: pd.DataFrame) -> list[pd.DataFrame]:
 
 
 def _credit_touchdowns(plays: pd.DataFrame) -> pd.DataFrame:
+    # Returning a kick or a blocked kick counts; recovering the returner's fumble does not.
+    is_return = plays["play_type"].isin(KICK_PLAY_TYPES) & plays["fumbled_1_player_id"].isna()
     # After a lateral, the scorer is not the play's receiver or rusher.
     return _credit_player(
         plays,
         "td_player_id",
         rush_td=plays["rush_touchdown"],
         rec_td=plays["pass_touchdown"],
-        return_td=plays["play_type"].isin(KICK_PLAY_TYPES) & (plays["return_touchdown"] == 1),
+        return_td=is_return,
     )
 
 

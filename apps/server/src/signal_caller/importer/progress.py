@@ -15,7 +15,8 @@ def show_progress() -> Iterator[ProgressTracker]:
     """Yield a tracker that draws a bar on a terminal, and prints a line per step elsewhere."""
     console = Console(stderr=True)
     columns = ("{task.description}", BarColumn(), MofNCompleteColumn(), TimeElapsedColumn())
-    with Progress(*columns, console=console, transient=True) as progress:
+    progress = Progress(*columns, console=console, transient=True, disable=not console.is_terminal)
+    with progress:
         task_id = progress.add_task("Reading games and players", total=None)
 
         def start_step(description: str, index: int, step_count: int) -> None:

@@ -5,7 +5,7 @@ from uuid import uuid4
 
 import pandas as pd
 from sqlalchemy import Numeric, cast, delete, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session
 
 from signal_caller.dataset.models import (
@@ -66,7 +66,7 @@ def _load_careers(session: Session, last_season: int) -> pd.DataFrame:
     log = PlayerGameLog
     first, last = func.min(Game.season), func.max(Game.season)
     weight = func.power(RELEVANCE_DECAY_PER_SEASON, last_season - Game.season)
-    teams = array_agg(aggregate_order_by(log.team, Game.game_date.desc(), Game.id))
+    teams = func.array_agg(aggregate_order_by(log.team, Game.game_date.desc(), Game.id))
     statement = (
         select(
             log.player_id,

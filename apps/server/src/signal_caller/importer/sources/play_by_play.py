@@ -46,7 +46,6 @@ _NULLABLE_COLUMNS = {
     "td_player_id": TEXT,
     "pass_touchdown": FLAG,
     "rush_touchdown": FLAG,
-    "return_touchdown": FLAG,
     "two_point_conv_result": define_enum("success", "failure", "safety", "return"),
     "fumble_lost": FLAG,
     "fumbled_1_player_id": TEXT,
@@ -70,7 +69,12 @@ def read_play_by_play(path: Path | None) -> pd.DataFrame:
         return pd.DataFrame({name: COLUMNS[name].parse(no_values) for name in COLUMNS})
 
     rows = read_table(path, COLUMNS, key=["game_id", "play_id"])
+    # A "no_play" that names a passer or rusher stood, with its penalty enforced afterwards.
+    is_no_play = rows["play_type"] == "no_play"
+    rows.loc[is_no_play & rows["passer_player_id"].notna(), "play_type"] = "pass"
+    rows.loc[is_no_play & rows["rusher_player_id"].notna(), "play_type"] = "run"
     plays = rows[rows["play_type"].isin(OFFENSIVE_PLAY_TYPES + KICK_PLAY_TYPES)]
     for name in ["posteam", "qtr", "ydstogo", "score_differential"]:
         check_values(path, plays[name], plays[name].notna(), COLUMNS[name].description)
-    return plays
+    # A game that stops before the fourth quarter was in progress when the file was made.
+    return plays[plays.groupby("game_id")["qtr"].transform("max") >= 4]

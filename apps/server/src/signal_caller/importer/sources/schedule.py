@@ -66,4 +66,4 @@ def _parse_dates(path: Path, text: pd.Series, weekdays: pd.Series) -> pd.Series:
     check_values(path, text, dates.notna(), "a date (YYYY-MM-DD) on the row's weekday")
     if alternative.notna().all():
         check_values(path, text, dates == alternative, "an unambiguous date (YYYY-MM-DD)")
-    return dates.dt.date
+    return pd.Series(dates.dt.date)
