@@ -24,6 +24,8 @@ export function resetFakeApi(): void {
   });
   fakeApi.reset();
   fakeApi.onGet("/catalog").reply(200, CATALOG);
+  fakeApi.onGet("/saved").reply(200, { items: [], deletesAt: null });
+  fakeApi.onGet("/ask/examples").reply(200, []);
   fakeApi
     .onGet("/account")
     .reply(() => [200, useSessionStore.getState().account ?? buildAccount()]);

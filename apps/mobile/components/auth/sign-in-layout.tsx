@@ -1,8 +1,9 @@
-import { Glow, Heading, LogoMark, Screen, Text, YStack } from "@signal-caller/ui";
+import { Glow, Heading, LogoMark, Screen, Text, XStack, YStack } from "@signal-caller/ui";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { OfflineBanner } from "../shell/offline-banner";
+import { LegalLinks } from "./legal-links";
 
 const MIN_TALL_SCREEN_HEIGHT = 780;
 
@@ -19,7 +20,10 @@ export function SignInLayout({ title, description, footer, children }: SignInLay
   return (
     <Screen backdrop={<Glow tone="accent" />} banner={<OfflineBanner />} footer={footer}>
       <YStack gap={isTall ? "$xl" : "$md"} paddingTop={isTall ? "$target" : "$sm"}>
-        <LogoMark />
+        <XStack alignItems="center" justifyContent="space-between">
+          <LogoMark />
+          <LegalLinks />
+        </XStack>
         <YStack gap="$sm">
           <Heading variant="display" aria-level={1}>
             {title}
