@@ -12,7 +12,7 @@ test("acceptance check 2: the weather filter opens the Paywall for a Free user",
 
   await sheet.getByRole("button", { name: "Weather" }).click();
 
-  await expect(page).toHaveURL("/paywall?reason=filters");
+  await expect(page).toHaveURL("/paywall?reason=filters&feature=Weather");
   await expect(sheet).toBeHidden();
   await expect(page.getByRole("button", { name: "Subscribe" })).toBeVisible();
   await page.getByRole("button", { name: "Close" }).click();

@@ -48,8 +48,8 @@ test("a split's result has the game counts of its preview", async ({ page }) => 
   await page.goto("/scenario/new");
   await pickPlayer(page, "Xavier Pemberton");
   await pickSplit(page, "Dome or outdoor");
-  await expect(getVisibleText(page, "Outdoor · 36 games")).toBeVisible();
-  await expect(getVisibleText(page, "Dome · 9 games")).toBeVisible();
+  await expect(getVisibleText(page, "Outdoor: 36 games")).toBeVisible();
+  await expect(getVisibleText(page, "Dome: 9 games")).toBeVisible();
 
   await runScenario(page);
 

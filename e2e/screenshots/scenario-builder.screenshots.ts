@@ -1,4 +1,5 @@
 import { failRequests, getVisibleText, setOffline, stallRequests } from "../support/app";
+import { submitQuestion } from "../support/ask";
 import { expect, test } from "../support/fixtures";
 import {
   getRunButton,
@@ -84,14 +85,24 @@ test("split", async ({ page, capture }) => {
   await picker.getByRole("button", { name: "Close" }).click();
 
   for (const { fieldLabel, sideLabel } of [
-    { fieldLabel: "Temperature", sideLabel: /^40°F or less · / },
-    { fieldLabel: "Down", sideLabel: /^Other downs · / },
-    { fieldLabel: "Quarterback", sideLabel: /^Other QBs · / },
+    { fieldLabel: "Temperature", sideLabel: /^40°F or less: / },
+    { fieldLabel: "Down", sideLabel: /^Other downs: / },
+    { fieldLabel: "Quarterback", sideLabel: /^Other QBs: / },
   ]) {
     await pickSplit(page, fieldLabel);
     await expect(getVisibleText(page, sideLabel)).toBeVisible();
     await capture(`builder-split-${fieldLabel.toLowerCase()}`);
   }
+});
+
+test("prefilled by Ask", async ({ page, capture }) => {
+  await page.goto("/ask");
+  await submitQuestion(page, "Xavier Pemberton home vs away in wind over 15 mph");
+  await expect(getVisibleText(page, "You asked")).toBeVisible();
+  await capture("builder-prefilled");
+
+  await page.getByRole("button", { name: "Unlock with Elite" }).scrollIntoViewIfNeeded();
+  await capture("builder-locked-filter");
 });
 
 test("running", async ({ page, api, capture }) => {
@@ -121,7 +132,7 @@ test("running", async ({ page, api, capture }) => {
   await page.reload();
   await pickPlayer(page, "Xavier Pemberton");
   await pickSplit(page, "Dome or outdoor");
-  await expect(getVisibleText(page, /^Dome · /)).toBeVisible();
+  await expect(getVisibleText(page, /^Dome: /)).toBeVisible();
   await expect(page.getByRole("button", { name: "Limit reached" })).toBeVisible();
   await capture("builder-limit-reached");
 });

@@ -1,7 +1,8 @@
 import {
-  Badge,
+  type BadgeProps,
   CalendarIcon,
   Collapsible,
+  formatSpan,
   type IconComponent,
   ListCard,
   ListRow,
@@ -18,7 +19,6 @@ import {
   SEASON_FIELD_ID,
 } from "../../lib/filters/catalog";
 import { getFilteredFields } from "../../lib/filters/filter-set";
-import { formatSeasons } from "../../lib/filters/game-selection";
 import { useIsElite } from "../../lib/session/session-store";
 import { FieldControl, FieldFilter, type FilterProps } from "./field-filter";
 import { GROUP_ICONS } from "./group-icons";
@@ -32,7 +32,7 @@ interface GroupProps extends FilterProps {
 interface ExpandableRowProps {
   icon: IconComponent;
   title: string;
-  summary: ReactNode;
+  badge: BadgeProps | undefined;
   isInitiallyExpanded?: boolean;
   children: ReactNode;
 }
@@ -68,7 +68,7 @@ function EliteGroup({ group, ...props }: GroupProps) {
     <ExpandableRow
       icon={GROUP_ICONS[group.id]}
       title={group.label}
-      summary={activeCount > 0 && <Badge variant="accent" label={`${activeCount} on`} />}
+      badge={activeCount > 0 ? { variant: "accent", label: `${activeCount} on` } : undefined}
       isInitiallyExpanded={activeCount > 0}
     >
       {group.id === "stats" ? (
@@ -99,7 +99,7 @@ function isEliteGroup(group: FieldGroup): boolean {
 export function FilterGroups({
   onLockedPress,
   ...props
-}: FilterProps & { onLockedPress: () => void }) {
+}: FilterProps & { onLockedPress: (group: FieldGroup) => void }) {
   const { catalog, position, value } = props;
   const isElite = useIsElite();
   // The season range is a part of the spec, so a filter on `season` would duplicate it.
@@ -112,7 +112,7 @@ export function FilterGroups({
     return isElite ? (
       <EliteGroup key={group.id} group={group} {...props} />
     ) : (
-      <LockedGroup key={group.id} group={group} onPress={onLockedPress} />
+      <LockedGroup key={group.id} group={group} onPress={() => onLockedPress(group)} />
     );
   }
 
@@ -124,7 +124,11 @@ export function FilterGroups({
           <FreeGroup key={group.id} group={group} {...props} />
         ))}
       <ListCard>
-        <ExpandableRow icon={CalendarIcon} title="Seasons" summary={formatSeasons(value)}>
+        <ExpandableRow
+          icon={CalendarIcon}
+          title="Seasons"
+          badge={{ label: formatSpan(value.seasons) }}
+        >
           <SeasonControls {...props} />
         </ExpandableRow>
         {groups.filter(isEliteGroup).map(renderEliteGroup)}

@@ -69,7 +69,7 @@ describe("Free", () => {
     await pressControl("checkbox", "Home");
     await pressControl("button", "Weather, Elite, locked");
 
-    expect(getCurrentHref()).toBe("/paywall?reason=filters");
+    expect(getCurrentHref()).toBe("/paywall?reason=filters&feature=Weather");
     expect(onChange).toHaveBeenCalledWith(buildGameSelection(HOME_FILTER));
   });
 
@@ -109,7 +109,7 @@ describe("Elite", () => {
   test("a group with an active filter starts expanded", async () => {
     await openSheet("elite", { items: [WIND_FILTER] });
 
-    expect(screen.getByRole("button", { name: "Weather" })).toBeExpanded();
+    expect(screen.getByRole("button", { name: "Weather, 1 on" })).toBeExpanded();
     expect(screen.getByRole("button", { name: "Opponent" })).toBeCollapsed();
   });
 

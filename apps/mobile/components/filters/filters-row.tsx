@@ -9,6 +9,7 @@ import {
 } from "@signal-caller/ui";
 import { useState } from "react";
 
+import type { FieldGroup } from "../../lib/filters/catalog";
 import { EMPTY_FILTERS, MAX_FILTER_COUNT } from "../../lib/filters/filter-set";
 import { openPaywall } from "../../lib/navigation/open-paywall";
 import { ActiveFilters } from "./active-filters";
@@ -47,9 +48,9 @@ export function FiltersRow({ value, onChange, ...props }: FilterProps) {
   }
 
   // The sheet has to close for the Paywall, so the choices made so far are applied first.
-  function handleLockedPress() {
+  function handleLockedPress(group: FieldGroup) {
     applyFilters();
-    openPaywall("filters");
+    openPaywall("filters", group.label);
   }
 
   return (

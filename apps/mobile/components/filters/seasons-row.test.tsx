@@ -37,7 +37,9 @@ test("the row says when playoffs are included", async () => {
   await fireEvent(screen.getByRole("switch", { name: "Include playoffs" }), "valueChange", true);
   await pressControl("button", "Done");
 
-  expect(screen.getByRole("button", { name: "Seasons, 2024–2026 + playoffs" })).toBeOnTheScreen();
+  expect(
+    screen.getByRole("button", { name: "Seasons, With playoffs, 2024–2026" }),
+  ).toBeOnTheScreen();
 });
 
 test("a rookie has no range to choose", async () => {

@@ -1,7 +1,6 @@
-import { Button, CalendarIcon, ListRow, Sheet } from "@signal-caller/ui";
+import { Button, CalendarIcon, formatSpan, ListRow, Sheet } from "@signal-caller/ui";
 import { useState } from "react";
 
-import { formatSeasons } from "../../lib/filters/game-selection";
 import { type GameSelectionProps, SeasonControls } from "./season-controls";
 
 /** A `ListCard` row that edits the season range and whether playoffs count. */
@@ -14,7 +13,8 @@ export function SeasonsRow(props: GameSelectionProps) {
       <ListRow
         icon={CalendarIcon}
         title="Seasons"
-        value={formatSeasons(props.value)}
+        subtitle={props.value.includePlayoffs ? "With playoffs" : undefined}
+        value={formatSpan(props.value.seasons)}
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet

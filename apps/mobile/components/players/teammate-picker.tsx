@@ -7,7 +7,9 @@ import {
   Notice,
   SearchXIcon,
   Text,
+  useIsCompact,
   VirtualList,
+  XStack,
   YStack,
 } from "@signal-caller/ui";
 
@@ -17,26 +19,47 @@ import { QueryBoundary } from "../shell/query-boundary";
 import { formatPlayerDetails, PlayerRow } from "./player-row";
 import { SearchModal, SearchSkeleton } from "./search-modal";
 
-function TeammateRow({ teammate, onPress }: { teammate: Teammate; onPress: () => void }) {
-  const { name, gamesWith, gamesWithout } = teammate;
-  const gameCounts = `${gamesWithout} without, ${gamesWith} with`;
+function GameCounts({ teammate }: { teammate: Teammate }) {
   return (
+    <>
+      <Text variant="bodyStrong" tone={hasGamesOnBothSides(teammate) ? "sideB" : "muted"} isTabular>
+        {teammate.gamesWithout} without
+      </Text>
+      <Text variant="caption" tone="muted" isTabular>
+        {teammate.gamesWith} with
+      </Text>
+    </>
+  );
+}
+
+function TeammateRow({ teammate, onPress }: { teammate: Teammate; onPress: () => void }) {
+  const isCompact = useIsCompact();
+  const { name, gamesWith, gamesWithout } = teammate;
+  const details = formatPlayerDetails(teammate);
+  const accessibleName = `${name}, ${details}, ${gamesWithout} without, ${gamesWith} with`;
+  const rowProps = { player: teammate, accessibleName, hasChevron: false, onPress };
+
+  // A compact row has no room for a long name beside the counts.
+  return isCompact ? (
     <PlayerRow
-      player={teammate}
-      accessibleName={`${name}, ${formatPlayerDetails(teammate)}, ${gameCounts}`}
-      onPress={onPress}
+      {...rowProps}
+      subtitle={
+        <>
+          <Text variant="caption" tone="muted">
+            {details}
+          </Text>
+          <XStack flexWrap="wrap" alignItems="baseline" columnGap="$sm">
+            <GameCounts teammate={teammate} />
+          </XStack>
+        </>
+      }
+    />
+  ) : (
+    <PlayerRow
+      {...rowProps}
       trailing={
         <YStack alignItems="flex-end" gap="$xxs">
-          <Text
-            variant="bodyStrong"
-            tone={hasGamesOnBothSides(teammate) ? "sideB" : "muted"}
-            isTabular
-          >
-            {gamesWithout} without
-          </Text>
-          <Text variant="caption" tone="muted" isTabular>
-            {gamesWith} with
-          </Text>
+          <GameCounts teammate={teammate} />
         </YStack>
       }
     />

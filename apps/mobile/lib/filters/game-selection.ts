@@ -1,6 +1,5 @@
 import type { PlayerScope } from "@signal-caller/api-client/players";
 import type { Catalog, FilterSet, PlayerSummary } from "@signal-caller/api-client/schema";
-import { formatSpan } from "@signal-caller/ui";
 
 import type { NumberRange } from "./bounds";
 import { EMPTY_FILTERS } from "./filter-set";
@@ -51,8 +50,4 @@ export function getSeasonPresets(availableSeasons: NumberRange): SeasonPreset[] 
 
 export function getPlayerScope(player: PlayerSummary, games: GameSelection): PlayerScope {
   return { playerId: player.id, seasons: games.seasons, includePlayoffs: games.includePlayoffs };
-}
-
-export function formatSeasons({ seasons, includePlayoffs }: GameSelection): string {
-  return includePlayoffs ? `${formatSpan(seasons)} + playoffs` : formatSpan(seasons);
 }

@@ -1,14 +1,6 @@
 import { useScenarioPreview } from "@signal-caller/api-client/scenario";
 import type { ScenarioPreview, ScenarioSpec, SidePreview } from "@signal-caller/api-client/schema";
-import {
-  formatCount,
-  joinDetails,
-  SplitMeter,
-  Text,
-  TextLink,
-  XStack,
-  YStack,
-} from "@signal-caller/ui";
+import { formatCount, SplitMeter, Text, TextLink, XStack, YStack } from "@signal-caller/ui";
 import { useDebounce } from "use-debounce";
 
 import { FooterHint } from "./footer-hint";
@@ -18,10 +10,11 @@ const PREVIEW_DELAY_MS = 200;
 const STALE_OPACITY = 0.5;
 
 function formatSide({ n, label, shortLabel }: SidePreview, mode: ScenarioSpec["mode"]): string {
-  const gameCount = formatCount(n, "game");
+  // The no-break space keeps the count in one piece when a long label wraps.
+  const gameCount = formatCount(n, "game").replace(" ", "\u00a0");
   return mode === "withWithout"
     ? `${gameCount} ${shortLabel.toLowerCase()}`
-    : joinDetails(label, gameCount);
+    : `${label}: ${gameCount}`;
 }
 
 interface GameCountsProps {

@@ -46,7 +46,7 @@ function TeammateSelect({ player, games, value, onChange }: TeammateFieldProps<P
         />
       ) : (
         <>
-          <EmptyTeammateRow subtitle="Games with him vs without him" onPress={openPicker} />
+          <EmptyTeammateRow subtitle="With him vs without" onPress={openPicker} />
           <Suggestions
             label="Suggested teammates"
             items={teammates.filter(hasGamesOnBothSides)}
