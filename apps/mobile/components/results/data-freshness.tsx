@@ -3,7 +3,7 @@ import { joinDetails, Text } from "@signal-caller/ui";
 
 interface DataFreshnessProps {
   /** What the result covers, such as "Regular season" or "62 games". */
-  scope: string;
+  scope?: string;
   freshness: Freshness;
 }
 

@@ -57,7 +57,7 @@ function ResultBar({ backgroundColor, title, action }: ResultBarProps) {
 export interface ResultViewProps extends ViewStateProps {
   /** A short name for the top bar, shown once the headline has scrolled away. */
   title?: string;
-  banner?: ReactNode;
+
   /** Buttons with `fill`, laid out in a row at the bottom. */
   actions: ReactNode;
 }
@@ -73,7 +73,6 @@ export function ResultLayout({
   headline,
   title,
   headerAction,
-  banner,
   actions,
   children,
   ...viewStateProps
@@ -114,7 +113,6 @@ export function ResultLayout({
         />
         <ResultHero teamColor={teamColor} eyebrow={eyebrow} headline={headline} />
         <YStack gap="$md" paddingHorizontal="$lg" paddingTop="$md" paddingBottom="$lg">
-          {banner}
           <SectionContext value={sectionState}>{children}</SectionContext>
         </YStack>
       </ScrollView>

@@ -1,4 +1,4 @@
-import { Collapsible } from "@signal-caller/ui";
+import { type BadgeProps, Collapsible } from "@signal-caller/ui";
 import type { ReactNode } from "react";
 
 import { useResultSection } from "./view-state";
@@ -6,7 +6,7 @@ import { useResultSection } from "./view-state";
 interface ResultSectionProps {
   id: string;
   title: string;
-  summary?: ReactNode;
+  badge?: BadgeProps;
   children: ReactNode;
 }
 

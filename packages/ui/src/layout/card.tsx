@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { type GetProps, styled, YStack } from "tamagui";
+import { type GetProps, styled, XStack, YStack } from "tamagui";
 
 import { Touchable } from "../controls/touchable";
+import { Heading, Text } from "../text";
 
 export const Card = styled(YStack, {
   gap: "$sm",
@@ -21,6 +22,22 @@ export const Card = styled(YStack, {
 
   defaultVariants: { variant: "outlined" },
 });
+
+interface CardHeaderProps {
+  title: string;
+  caption: string;
+}
+
+export function CardHeader({ title, caption }: CardHeaderProps) {
+  return (
+    <XStack flexWrap="wrap" alignItems="baseline" justifyContent="space-between" columnGap="$md">
+      <Heading>{title}</Heading>
+      <Text variant="caption" tone="muted">
+        {caption}
+      </Text>
+    </XStack>
+  );
+}
 
 interface PressableCardProps {
   label: string;

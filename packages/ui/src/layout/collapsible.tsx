@@ -3,6 +3,7 @@ import { XStack, YStack } from "tamagui";
 
 import { Touchable } from "../controls/touchable";
 import type { IconComponent } from "../create-icon";
+import { Badge, type BadgeProps } from "../feedback/badge";
 import { ChevronDownIcon, ChevronUpIcon } from "../icons";
 import { Text } from "../text";
 import { Card } from "./card";
@@ -12,7 +13,8 @@ interface CollapsibleProps {
   isExpanded: boolean;
   onToggle: () => void;
   icon?: IconComponent;
-  summary?: ReactNode;
+  /** Shown beside the title, and appended to the accessible name. */
+  badge?: BadgeProps;
   /** `row` omits the card, for use inside a `ListCard`. */
   variant?: "card" | "row";
   children: ReactNode;
@@ -23,7 +25,7 @@ export function Collapsible({
   isExpanded,
   onToggle,
   icon: Icon,
-  summary,
+  badge,
   variant = "card",
   children,
 }: CollapsibleProps) {
@@ -31,19 +33,17 @@ export function Collapsible({
   const Frame = variant === "card" ? Card : YStack;
   return (
     <Frame gap={0} paddingVertical={0}>
-      <Touchable label={title} aria-expanded={isExpanded} onPress={onToggle}>
+      <Touchable
+        label={badge ? `${title}, ${badge.label}` : title}
+        aria-expanded={isExpanded}
+        onPress={onToggle}
+      >
         <XStack minHeight="$row" alignItems="center" gap={10} paddingVertical="$sm">
           {Icon && <Icon size={18} color="$muted" />}
           <Text variant="title" flexGrow={1}>
             {title}
           </Text>
-          {typeof summary === "string" ? (
-            <Text variant="caption" tone="muted" textAlign="right">
-              {summary}
-            </Text>
-          ) : (
-            summary
-          )}
+          {badge && <Badge {...badge} />}
           <ChevronIcon size={18} color="$muted" />
         </XStack>
       </Touchable>

@@ -1,12 +1,5 @@
 import type { ScenarioGame, ScenarioResult } from "@signal-caller/api-client/schema";
-import {
-  Card,
-  type EstimationGroup,
-  EstimationPlot,
-  Heading,
-  Text,
-  XStack,
-} from "@signal-caller/ui";
+import { Card, CardHeader, type EstimationGroup, EstimationPlot, Text } from "@signal-caller/ui";
 import { useMemo, useState } from "react";
 
 import { GameRow } from "./game-row";
@@ -38,12 +31,7 @@ export function DistributionCard({ result }: { result: ScenarioResult }) {
   const selection = findDotGame(result, selectedId);
   return (
     <Card>
-      <XStack alignItems="baseline" justifyContent="space-between" gap="$md">
-        <Heading>Every game</Heading>
-        <Text variant="caption" tone="muted">
-          Tap a dot
-        </Text>
-      </XStack>
+      <CardHeader title="Every game" caption="Tap a dot" />
       <EstimationPlot
         groups={groups}
         selectedId={selectedId}
@@ -67,7 +55,7 @@ export function DistributionCard({ result }: { result: ScenarioResult }) {
         </Card>
       ) : (
         <Text variant="caption" tone="muted" textAlign="center">
-          Bars show each average and its 90% range.
+          Bars: the average and its 90% range
         </Text>
       )}
     </Card>

@@ -1,22 +1,25 @@
 import type { RelatedStat, ScenarioResult } from "@signal-caller/api-client/schema";
 import {
   Card,
+  CardHeader,
+  Divider,
   formatNumber,
   formatSigned,
-  Heading,
   Text,
   type TextProps,
+  useIsCompact,
   XStack,
   YStack,
 } from "@signal-caller/ui";
+import { Fragment, type ReactNode } from "react";
 
 import { SIDE_KEYS } from "./sides";
 
-const COLUMN_WIDTHS = { sideA: "22%", sideB: "24%", diff: "19%" } as const;
+const COLUMN_WIDTHS = { sideA: "34%", sideB: "37%", diff: "29%" } as const;
 /** Means under this magnitude, such as touchdowns per game, get a second decimal. */
 const SMALL_MEAN_THRESHOLD = 1;
 
-function NumberCell({ column, ...props }: TextProps & { column: keyof typeof COLUMN_WIDTHS }) {
+function Cell({ column, ...props }: TextProps & { column: keyof typeof COLUMN_WIDTHS }) {
   return (
     <Text
       role="cell"
@@ -24,10 +27,36 @@ function NumberCell({ column, ...props }: TextProps & { column: keyof typeof COL
       width={COLUMN_WIDTHS[column]}
       textAlign="right"
       isTabular
-      numberOfLines={1}
-      adjustsFontSizeToFit
       {...props}
     />
+  );
+}
+
+/** In a compact window, the header takes its own line above the cells. */
+function Row({ header, children }: { header: ReactNode; children: ReactNode }) {
+  const isCompact = useIsCompact();
+  return (
+    <XStack role="row" flexWrap="wrap" alignItems="center" paddingVertical={9}>
+      <YStack width={isCompact ? "100%" : "36%"}>{header}</YStack>
+      <XStack flexGrow={1} flexBasis="60%" alignItems="center">
+        {children}
+      </XStack>
+    </XStack>
+  );
+}
+
+function HeaderRow({ result }: { result: ScenarioResult }) {
+  return (
+    <Row header={<YStack role="columnheader" aria-label="Stat" />}>
+      {SIDE_KEYS.map((sideKey) => (
+        <Cell key={sideKey} column={sideKey} role="columnheader" variant="captionStrong">
+          {result[sideKey].shortLabel}
+        </Cell>
+      ))}
+      <Cell column="diff" role="columnheader" variant="captionStrong" tone="muted">
+        Diff
+      </Cell>
+    </Row>
   );
 }
 
@@ -35,52 +64,27 @@ function StatRow({ stat: { label, meanA, meanB, diff } }: { stat: RelatedStat })
   const largestMean = Math.max(Math.abs(meanA ?? 0), Math.abs(meanB ?? 0));
   const decimalPlaces = largestMean < SMALL_MEAN_THRESHOLD ? 2 : 1;
   return (
-    <XStack
-      role="row"
-      alignItems="center"
-      paddingVertical={9}
-      borderTopWidth={1}
-      borderColor="$border"
-    >
-      <Text role="rowheader" flex={1}>
-        {label}
-      </Text>
-      <NumberCell column="sideA">{formatNumber(meanA, decimalPlaces)}</NumberCell>
-      <NumberCell column="sideB">{formatNumber(meanB, decimalPlaces)}</NumberCell>
-      <NumberCell column="diff" variant="bodyStrong">
+    <Row header={<Text role="rowheader">{label}</Text>}>
+      <Cell column="sideA">{formatNumber(meanA, decimalPlaces)}</Cell>
+      <Cell column="sideB">{formatNumber(meanB, decimalPlaces)}</Cell>
+      <Cell column="diff" variant="bodyStrong">
         {formatSigned(diff, decimalPlaces)}
-      </NumberCell>
-    </XStack>
+      </Cell>
+    </Row>
   );
 }
 
 export function RelatedStatsCard({ result }: { result: ScenarioResult }) {
   return (
-    <Card paddingBottom="$sm">
-      <Heading>What else changed</Heading>
+    <Card gap={0} paddingBottom="$sm">
+      <CardHeader title="What else changed" caption={result.unitLabel} />
       <YStack role="table" aria-label="What else changed">
-        <XStack role="row" alignItems="flex-end" paddingBottom={6}>
-          <Text role="columnheader" variant="label" tone="muted" flex={1}>
-            {result.unitLabel}
-          </Text>
-          {SIDE_KEYS.map((sideKey) => (
-            <NumberCell
-              key={sideKey}
-              column={sideKey}
-              role="columnheader"
-              variant="label"
-              letterSpacing={0}
-              numberOfLines={3}
-            >
-              {result[sideKey].shortLabel}
-            </NumberCell>
-          ))}
-          <NumberCell column="diff" role="columnheader" variant="label" tone="muted">
-            Diff
-          </NumberCell>
-        </XStack>
+        <HeaderRow result={result} />
         {result.relatedStats.map((stat) => (
-          <StatRow key={stat.stat} stat={stat} />
+          <Fragment key={stat.stat}>
+            <Divider />
+            <StatRow stat={stat} />
+          </Fragment>
         ))}
       </YStack>
     </Card>

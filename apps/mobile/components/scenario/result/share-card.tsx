@@ -39,12 +39,10 @@ export function ShareCard({ spec, result }: ShareCardProps) {
         <SideCards result={result} variant="brief" />
         <DifferenceCard result={result} />
         <YStack gap="$xxs">
-          {result.filterLabels.length > 0 && (
-            <Text variant="captionStrong" textAlign="center">
-              {`Filters: ${joinDetails(...result.filterLabels)}`}
-            </Text>
-          )}
-          <DataFreshness scope={formatSeasonType(spec)} freshness={result.freshness} />
+          <Text variant="captionStrong" textAlign="center">
+            {joinDetails(formatSeasonType(spec), ...result.filterLabels)}
+          </Text>
+          <DataFreshness freshness={result.freshness} />
           <Text
             variant="footnote"
             tone="muted"

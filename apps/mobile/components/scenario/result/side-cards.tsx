@@ -6,6 +6,7 @@ import {
   formatInterval,
   formatNumber,
   Text,
+  useIsCompact,
   XStack,
   YStack,
 } from "@signal-caller/ui";
@@ -21,10 +22,14 @@ interface SideCardsProps {
 function SideCard({ result, sideKey, variant = "full" }: SideCardsProps & { sideKey: SideKey }) {
   const { label, n, mean, median, lo90, hi90 } = result[sideKey];
   const formatValue = (value: number | null) => formatNumber(value, result.decimalPlaces);
+  const isCompact = useIsCompact();
+  const hasThreeDigitMean = SIDE_KEYS.some((key) => (result[key].mean ?? 0) >= 100);
+  // No-break spaces make the interval wrap as a unit.
+  const interval = formatInterval(lo90, hi90, formatValue).replaceAll(" ", "\u00a0");
   return (
     <Card role="group" aria-label={label} flex={1} gap={0} padding={14}>
-      <XStack alignItems="center" gap={6}>
-        <Circle size={8} backgroundColor={`$${sideKey}`} />
+      <XStack gap={6}>
+        <Circle size={8} marginTop={5} backgroundColor={`$${sideKey}`} />
         <Text variant="captionStrong" tone={sideKey}>
           {label}
         </Text>
@@ -32,7 +37,7 @@ function SideCard({ result, sideKey, variant = "full" }: SideCardsProps & { side
       {/* Bottom alignment keeps both numerals level when only one label wraps. */}
       <YStack flexGrow={1} justifyContent="flex-end">
         <Text
-          variant="numeral"
+          variant={isCompact && hasThreeDigitMean ? "display" : "numeral"}
           tone={mean === null ? "muted" : "default"}
           numberOfLines={1}
           adjustsFontSizeToFit
@@ -48,10 +53,7 @@ function SideCard({ result, sideKey, variant = "full" }: SideCardsProps & { side
         {variant === "full" && (
           <YStack paddingTop="$xxs">
             <Text variant="caption" tone="muted">{`Median ${formatValue(median)}`}</Text>
-            <Text
-              variant="caption"
-              tone="muted"
-            >{`90%: ${formatInterval(lo90, hi90, formatValue)}`}</Text>
+            <Text variant="caption" tone="muted">{`90%: ${interval}`}</Text>
           </YStack>
         )}
       </YStack>

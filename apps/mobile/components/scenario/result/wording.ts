@@ -16,16 +16,12 @@ export function formatSeasonType({ includePlayoffs }: ScenarioSpec): string {
   return includePlayoffs ? "Playoffs included" : "Regular season";
 }
 
-export function formatCohensD(cohensD: number): string {
-  return `Cohen’s d ${formatNumber(cohensD, 2)}`;
-}
-
 /** Lists the test statistics that exist; returns "" when none does. */
 export function formatTestStatistics({ pValue, cohensD, diffLo }: ScenarioResult): string {
   return joinDetails(
     pValue !== null && formatPValue(pValue),
-    cohensD !== null && formatCohensD(cohensD),
-    diffLo !== null && "90% range",
+    cohensD !== null && `Cohen’s d ${formatNumber(cohensD, 2)}`,
+    diffLo !== null && "90%\u00a0range",
   );
 }
 
