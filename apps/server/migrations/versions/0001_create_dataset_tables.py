@@ -100,6 +100,7 @@ def upgrade() -> None:
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("snaps", sa.SmallInteger(), nullable=True),
         sa.Column("snap_share", sa.Double(), nullable=True),
+        sa.Column("usual_snap_share", sa.Double(), nullable=True),
         sa.Column("target_share", sa.Double(), nullable=True),
         sa.Column("fp_ppr", sa.Double(), nullable=False),
         sa.Column("fp_half_ppr", sa.Double(), nullable=False),

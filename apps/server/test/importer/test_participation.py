@@ -183,3 +183,16 @@ def test_target_share_counts_targets_of_every_position(files, run_import, sessio
     run_import()
 
     assert get_log(session, "BUF-te").target_share == 75
+
+
+def test_usual_snap_share_is_the_median_of_the_seasons_active_games(files, run_import, session):
+    files.add_player("receiver")
+    files.add_roster_entry("receiver", status="INA")
+    for week, share in [(2, 0.1), (3, 0.8), (4, 0.9)]:
+        game_id = f"2025_{week:02}_MIA_BUF"
+        files.add_game(game_id)
+        files.add_snaps("receiver", game_id, offense_snaps=5, offense_pct=share)
+
+    run_import()
+
+    assert get_log(session, "receiver").usual_snap_share == 80

@@ -150,6 +150,8 @@ class PlayerGameLog(PlayStatColumns, Base):
     active: Mapped[bool]
     snaps: Mapped[SmallInt | None]
     snap_share: Mapped[float | None]
+    # The median `snap_share` of the player's active games in this season.
+    usual_snap_share: Mapped[float | None]
     target_share: Mapped[float | None]
 
 

@@ -37,10 +37,13 @@ def build_game_logs(
     is_active_kicker = (logs["position"] == "K") & (logs["st_snaps"] > 0)
     is_active = (logs[PARTICIPATION_COLUMNS] > 0).any(axis="columns") | is_active_kicker
     # The snaps of an active player without a snap count row stay unknown.
+    snap_shares = (100 * logs["offense_pct"]).round(2).where(is_active, 0)
+    active_snap_shares = snap_shares.where(is_active).groupby(logs["player_id"])
     return add_derived_stats(logs).assign(
         active=is_active,
         snaps=logs["offense_snaps"].where(is_active, 0),
-        snap_share=(100 * logs["offense_pct"]).round(2).where(is_active, 0),
+        snap_share=snap_shares,
+        usual_snap_share=active_snap_shares.transform("median"),
         target_share=100 * logs["targets"] / logs["team_targets"],
     )
 
