@@ -68,6 +68,20 @@ def run_scheduler() -> None:
 
 
 @app.command()
+def delete_account(email: str) -> None:
+    """Delete the account of EMAIL and all its data, after a confirmation."""
+    from signal_caller.account.deletion import delete_user_by_email
+    from signal_caller.cli_errors import exit_on_operator_error
+    from signal_caller.config import ApiSettings
+
+    typer.confirm(f"Delete the account of {email}?", abort=True)
+    with exit_on_operator_error():
+        if not delete_user_by_email(ApiSettings(), email):
+            raise typer.BadParameter("no account has this address", param_hint="EMAIL")
+    typer.echo("The account was deleted.")
+
+
+@app.command()
 def export_openapi(output_path: Path) -> None:
     """Write the API's OpenAPI document to OUTPUT_PATH."""
     from signal_caller.routes import create_routed_app
