@@ -114,8 +114,8 @@ def test_constant_and_collinear_predictors_are_dropped_by_name(free_client, crea
 
     assert [item["term"] for item in result["coefficients"]] == ["targets", "targets^2"]
     assert get_messages(result, "dropped") == [
-        "Dropped for never changing: Grass or turf.",
-        "Dropped for repeating other predictors: Air yards.",
+        "Dropped for never changing: Surface.",
+        "Dropped for repeating other predictors: Air yards and Air yards².",
     ]
 
 

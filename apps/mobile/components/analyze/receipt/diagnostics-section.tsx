@@ -1,6 +1,5 @@
 import type { AnalysisResult, Diagnostic } from "@signal-caller/api-client/schema";
 import {
-  Badge,
   CircleCheckIcon,
   Divider,
   formatCount,
@@ -49,8 +48,10 @@ export function DiagnosticsSection({ result, diagnostics }: DiagnosticsSectionPr
     <ResultSection
       id={DIAGNOSTICS_SECTION_ID}
       title="Diagnostics"
-      summary={
-        warningCount > 0 && <Badge variant="warning" label={formatCount(warningCount, "warning")} />
+      badge={
+        warningCount > 0
+          ? { variant: "warning", label: formatCount(warningCount, "warning") }
+          : undefined
       }
     >
       <Text variant="caption" tone="muted">
