@@ -58,8 +58,9 @@ def get_run_count(session: Session, user: User, kind: RunKind, day: date) -> int
 
 def check_quota(session: Session, run: RunRequest) -> None:
     """Refuse a new run at the limit before any work is spent on it."""
-    is_at_limit = get_run_count(session, run.user, run.kind, run.day) >= run.limit
-    if is_at_limit and not _is_retry(session, run):
+    if _is_retry(session, run):
+        return
+    if get_run_count(session, run.user, run.kind, run.day) >= run.limit:
         raise LimitReachedError(run)
 
 
