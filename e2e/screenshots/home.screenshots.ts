@@ -1,5 +1,11 @@
+import type { Page } from "@playwright/test";
+
 import { failRequests, getVisibleText, setOffline, stallRequests } from "../support/app";
 import { expect, test } from "../support/fixtures";
+
+async function waitForContent(page: Page) {
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
+}
 
 test.describe("Free", () => {
   test.use({ usedRuns: { analyzeRuns: 2 } });
@@ -7,6 +13,7 @@ test.describe("Free", () => {
   test("Home and drawer", async ({ page, capture }) => {
     await page.goto("/");
     await expect(getVisibleText(page, "3/5")).toBeVisible();
+    await waitForContent(page);
     await capture("home-free");
 
     await page.getByRole("button", { name: "Open menu" }).click();
@@ -21,6 +28,7 @@ test.describe("Free at the limit", () => {
   test("Home", async ({ page, capture }) => {
     await page.goto("/");
     await expect(getVisibleText(page, "Limit reached")).toBeVisible();
+    await waitForContent(page);
     await capture("home-limit-reached");
   });
 });
@@ -31,6 +39,7 @@ test.describe("Elite", () => {
   test("Home and drawer", async ({ page, capture }) => {
     await page.goto("/");
     await expect(getVisibleText(page, "91/100")).toBeVisible();
+    await waitForContent(page);
     await capture("home-elite-empty");
 
     await page.getByRole("button", { name: "Open menu" }).click();
@@ -41,6 +50,7 @@ test.describe("Elite", () => {
 
 test("loading", async ({ page, capture }) => {
   await stallRequests(page, "/usage");
+  await stallRequests(page, "/ask/examples");
   await page.goto("/");
   await expect(page.getByRole("progressbar", { name: "Loading your runs" })).toBeVisible();
   await capture("home-loading");

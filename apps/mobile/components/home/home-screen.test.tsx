@@ -1,7 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { fakeApi } from "../../test/fake-api";
-import { buildRunUsage, buildUsage } from "../../test/fixtures/core";
+import { buildPlayer, buildRunUsage, buildUsage } from "../../test/fixtures/core";
 import { getCurrentHref, renderApp, renderScreen } from "../../test/render";
 import { HomeScreen } from "./home-screen";
 
@@ -37,9 +37,19 @@ test.each([
   expect(getCurrentHref()).toBe(expectedHref);
 });
 
-test("an Elite user sees no upgrade card", async () => {
+test("a Free user sees example questions", async () => {
+  const question = "Does Wilson score more in domes?";
+  fakeApi.onGet("/ask/examples").reply(200, [{ question, player: buildPlayer() }]);
+
+  await renderScreen(<HomeScreen />);
+
+  expect(await screen.findByRole("button", { name: question })).toBeOnTheScreen();
+});
+
+test("an Elite user sees saved items in place of the upgrade card", async () => {
   await renderScreen(<HomeScreen />, { plan: "elite" });
 
+  expect(screen.getByRole("heading", { name: "Recently saved" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /^Upgrade to Elite/ })).not.toBeOnTheScreen();
 });
 

@@ -2,8 +2,10 @@ import { useCatalog } from "@signal-caller/api-client/catalog";
 import { Text } from "@signal-caller/ui";
 
 import { queryClient } from "../../lib/api/query-client";
+import { useIsOnline } from "../../lib/network/network-store";
 import { useIsElite } from "../../lib/session/session-store";
 import { refreshSession } from "../../lib/session/use-session-refresh";
+import { ExampleQuestions } from "../ask/example-questions";
 import { RecentSavedItems } from "../saved/recent-saved-items";
 import { AppScreen } from "../shell/app-screen";
 import { PlanBadge } from "../shell/plan-badge";
@@ -17,6 +19,7 @@ async function refreshHome(): Promise<void> {
 
 export function HomeScreen() {
   const isElite = useIsElite();
+  const isOnline = useIsOnline();
   const catalog = useCatalog().data;
 
   return (
@@ -28,8 +31,8 @@ export function HomeScreen() {
     >
       <ToolCards />
       <UsageCard />
-      {isElite && <RecentSavedItems />}
-      {!isElite && <UpgradeCard />}
+      {isElite ? <RecentSavedItems /> : <UpgradeCard />}
+      {!isElite && isOnline && <ExampleQuestions />}
       {catalog && (
         <Text variant="caption" tone="muted" textAlign="center" paddingTop="$xs">
           {catalog.freshness.label}
