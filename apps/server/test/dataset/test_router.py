@@ -2,6 +2,7 @@ import pytest
 
 from test.support.dataset import (
     OPPONENT,
+    TEAM,
     create_game,
     create_game_log,
     create_player,
@@ -33,6 +34,14 @@ def test_teammate_counts_cover_only_shared_games(session, free_client, games):
     [teammate] = free_client.get("/players/player/teammates").json()
 
     assert (teammate["gamesWith"], teammate["gamesWithout"]) == (3, 2)
+
+
+def test_teammate_who_left_is_shown_on_the_shared_team(session, free_client, games):
+    create_player(session, "traded", team="HOU")
+    create_game_log(session, "traded", games[0])
+    publish_dataset(session)
+
+    assert free_client.get("/players/player/teammates").json()[0]["team"] == TEAM
 
 
 def test_opponent_is_not_a_teammate(session, free_client, games):

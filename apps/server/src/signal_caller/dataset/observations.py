@@ -11,7 +11,6 @@ from sqlalchemy.orm import Session
 
 from signal_caller.dataset.observation_query import ObservationQuery, build_statement
 from signal_caller.dataset.schemas import Exclusion, PlayerSummary
-from signal_caller.dataset.teams import TEAMS
 
 # The driver holds the GIL while it decodes one fetch, which blocks every other request.
 FETCH_SIZE = 500
@@ -59,5 +58,4 @@ def apply_latest_team(player: PlayerSummary, rows: list[Observation]) -> PlayerS
     """Return `player` on the team of his newest game in `rows`, which can be a former team."""
     if not rows:
         return player
-    team = TEAMS[max(rows, key=itemgetter("game_date"))["team_code"]]
-    return player.model_copy(update={"team": team.code, "team_color": team.color})
+    return player.replace_team(max(rows, key=itemgetter("game_date"))["team_code"])

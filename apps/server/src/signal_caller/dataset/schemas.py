@@ -1,11 +1,12 @@
 """Schemas that Scenario, Analyze and Ask share."""
 
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
 from pydantic import AfterValidator, Field, StrictBool, StrictFloat, StrictInt
 
 from signal_caller.dataset.catalog.field_types import LevelValue
 from signal_caller.dataset.models import Position
+from signal_caller.dataset.teams import TEAMS
 from signal_caller.schemas import Identifier, RequestSchema, Schema
 
 MAX_FILTER_COUNT = 30
@@ -48,6 +49,9 @@ class PlayerSummary(Schema):
     last_season: int
     # The player's last three seasons.
     default_seasons: tuple[int, int]
+
+    def replace_team(self, team_code: str) -> Self:
+        return self.model_copy(update={"team": team_code, "team_color": TEAMS[team_code].color})
 
 
 class Teammate(PlayerSummary):

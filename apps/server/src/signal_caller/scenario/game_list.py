@@ -2,8 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import SQLColumnExpression, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import SQLColumnExpression
 
 from signal_caller.dataset.models import Game, PlayerGameLog, Position, TeamGame
 from signal_caller.dataset.observation_query import TeammateGameLog
@@ -11,9 +10,6 @@ from signal_caller.dataset.observations import Observation
 from signal_caller.dataset.wording import format_week
 from signal_caller.scenario.question import ScenarioQuestion
 from signal_caller.scenario.schemas import ScenarioGame
-
-# The median snap share of a player's active games, by player id and season.
-UsualSnapShares = dict[tuple[str, int], float]
 
 RECEIVING_LINE = "{line_rec} of {line_targets} for {line_rec_yds} yds · {line_total_td} TD"
 STAT_LINE_TEMPLATES: dict[Position, str] = {
@@ -43,43 +39,23 @@ def get_game_columns(question: ScenarioQuestion) -> dict[str, SQLColumnExpressio
         "game_opponent": TeamGame.opponent,
         "game_location": TeamGame.location,
         "player_snap_share": PlayerGameLog.snap_share,
+        "player_usual_snap_share": PlayerGameLog.usual_snap_share,
         **STAT_LINE_COLUMNS[question.player.position],
     }
     if question.sides.teammate:
         columns["teammate_snap_share"] = TeammateGameLog.snap_share
+        columns["teammate_usual_snap_share"] = TeammateGameLog.usual_snap_share
     return columns
 
 
-def load_usual_snap_shares(session: Session, question: ScenarioQuestion) -> UsualSnapShares:
-    spec = question.spec
-    statement = (
-        select(
-            PlayerGameLog.player_id,
-            Game.season,
-            func.percentile_cont(0.5).within_group(PlayerGameLog.snap_share),
-        )
-        .join(Game, Game.id == PlayerGameLog.game_id)
-        .where(
-            PlayerGameLog.player_id.in_([spec.player_id, spec.teammate_id]),
-            PlayerGameLog.active,
-            PlayerGameLog.snap_share.is_not(None),
-            Game.season.between(*spec.seasons),
-        )
-        .group_by(PlayerGameLog.player_id, Game.season)
-    )
-    return {(player_id, season): share for player_id, season, share in session.execute(statement)}
-
-
-def describe_game(
-    row: Observation, question: ScenarioQuestion, usual_snap_shares: UsualSnapShares
-) -> ScenarioGame:
+def describe_game(row: Observation, question: ScenarioQuestion) -> ScenarioGame:
     return ScenarioGame(
         game_id=row["game_id"],
         week_label=format_week(row["game_season"], row["game_week"]),
         matchup=f"{'@' if row['game_location'] == 'away' else 'vs'} {row['game_opponent']}",
         value=round(row[question.stat.id], 3),
         stat_line=_format_stat_line(row, question),
-        low_snap_note=_format_low_snap_note(row, question, usual_snap_shares),
+        low_snap_note=_format_low_snap_note(row, question),
     )
 
 
@@ -92,17 +68,15 @@ def _format_stat_line(row: Observation, question: ScenarioQuestion) -> str:
     return line
 
 
-def _format_low_snap_note(
-    row: Observation, question: ScenarioQuestion, usual_snap_shares: UsualSnapShares
-) -> str | None:
-    participants = [(question.player, row["player_snap_share"])]
+def _format_low_snap_note(row: Observation, question: ScenarioQuestion) -> str | None:
+    players_by_role = {"player": question.player}
     if question.sides.teammate and row["side"] == "A":
-        participants.append((question.sides.teammate, row["teammate_snap_share"]))
+        players_by_role["teammate"] = question.sides.teammate
 
     notes = []
-    for player, share in participants:
-        usual_share = usual_snap_shares.get((player.id, row["game_season"]), 0)
-        if share is not None and share < usual_share / 2:
+    for role, player in players_by_role.items():
+        share, usual_share = row[f"{role}_snap_share"], row[f"{role}_usual_snap_share"]
+        if share is not None and usual_share is not None and share < usual_share / 2:
             notes.append(
                 f"{player.short_name} played {share:.0f}% of snaps, usually {usual_share:.0f}%"
             )

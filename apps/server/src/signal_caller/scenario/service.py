@@ -12,7 +12,7 @@ from signal_caller.dataset.snapshot import get_snapshot
 from signal_caller.inference.comparison import SampleSummary, compare_samples
 from signal_caller.inference.verdict import MIN_SAMPLE_SIZE, decide_direction, decide_verdict
 from signal_caller.scenario import wording
-from signal_caller.scenario.game_list import describe_game, load_usual_snap_shares
+from signal_caller.scenario.game_list import describe_game
 from signal_caller.scenario.question import resolve_question
 from signal_caller.scenario.samples import ScenarioSamples, load_samples
 from signal_caller.scenario.schemas import (
@@ -42,9 +42,9 @@ def compute_scenario(session: Session, spec: ScenarioSpec, plan: Plan) -> Scenar
     question = resolve_question(spec, plan, snapshot)
     sides = question.sides
     samples = load_samples(session, question)
-    snap_shares = load_usual_snap_shares(session, question)
-    games_a = [describe_game(row, question, snap_shares) for row in reversed(samples.rows_a)]
-    games_b = [describe_game(row, question, snap_shares) for row in reversed(samples.rows_b)]
+    all_rows = samples.rows_a + samples.rows_b
+    games_a = [describe_game(row, question) for row in reversed(samples.rows_a)]
+    games_b = [describe_game(row, question) for row in reversed(samples.rows_b)]
 
     comparison = compare_samples(
         [row[spec.stat] for row in samples.rows_a], [row[spec.stat] for row in samples.rows_b]
@@ -61,8 +61,8 @@ def compute_scenario(session: Session, spec: ScenarioSpec, plan: Plan) -> Scenar
         cohens_d=comparison.cohens_d,
         direction=decide_direction(verdict, comparison.difference),
         verdict=verdict,
-        player=apply_latest_team(question.player, samples.rows_a + samples.rows_b),
-        teammate=sides.teammate,
+        player=apply_latest_team(question.player, all_rows),
+        teammate=apply_latest_team(sides.teammate, all_rows) if sides.teammate else None,
         title=wording.format_title(question),
         headline=wording.format_headline(question, comparison, verdict),
         explanation=wording.format_explanation(question, comparison, verdict),
