@@ -1,4 +1,5 @@
 import {
+  Badge,
   type BadgeProps,
   CalendarIcon,
   Collapsible,

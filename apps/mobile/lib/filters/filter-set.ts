@@ -46,6 +46,15 @@ export function hasEliteFilter(catalog: Catalog, filters: FilterSet): boolean {
   return getFilteredFields(catalog, filters).some((field) => field.isElite);
 }
 
+/** Returns the first filtered field that the user's plan does not include. */
+export function findLockedField(
+  catalog: Catalog,
+  filters: FilterSet,
+  isElite: boolean,
+): CatalogField | undefined {
+  return getFilteredFields(catalog, filters).find((field) => field.isElite && !isElite);
+}
+
 export function hasPlayLevelFilter(catalog: Catalog, filters: FilterSet): boolean {
   return getFilteredFields(catalog, filters).some((field) => field.granularity === "play");
 }

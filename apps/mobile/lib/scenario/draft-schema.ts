@@ -2,7 +2,7 @@ import type { Catalog, ScenarioSpec } from "@signal-caller/api-client/schema";
 import { z } from "zod";
 
 import { type FieldValue, getGranularityConflict } from "../filters/catalog";
-import { hasEliteFilter } from "../filters/filter-set";
+import { findLockedField } from "../filters/filter-set";
 import type { GameSelection } from "../filters/game-selection";
 import { findSplitField, getDraftFields, type ScenarioDraft } from "./draft";
 import { getPositionConflict, getRemainingLevels } from "./split";
@@ -67,9 +67,8 @@ function findStatConflict(catalog: Catalog, draft: ScenarioDraft): string | null
 }
 
 function findPlanConflict(catalog: Catalog, draft: ScenarioDraft, isElite: boolean): string | null {
-  return !isElite && hasEliteFilter(catalog, draft.games.filters)
-    ? "Locked filters are part of Elite. Remove them to run for free."
-    : null;
+  const field = findLockedField(catalog, draft.games.filters, isElite);
+  return field ? `The ${field.label} filter needs Elite.` : null;
 }
 
 /** Parses a draft into a spec. Each issue's message tells the user what to do next. */
@@ -81,9 +80,9 @@ export function createDraftSchema(
     .custom<ScenarioDraft>()
     .transform((draft, context): unknown => {
       const message =
+        findPlanConflict(catalog, draft, isElite) ??
         findSplitConflict(catalog, draft) ??
-        findStatConflict(catalog, draft) ??
-        findPlanConflict(catalog, draft, isElite);
+        findStatConflict(catalog, draft);
       if (message) {
         context.addIssue({ code: "custom", message });
       }

@@ -1,6 +1,6 @@
 import { useScenarioPreview } from "@signal-caller/api-client/scenario";
 import type { ScenarioPreview, ScenarioSpec, SidePreview } from "@signal-caller/api-client/schema";
-import { formatCount, SplitMeter, Text, TextLink, XStack, YStack } from "@signal-caller/ui";
+import { formatCount, SplitMeter, Text, XStack, YStack } from "@signal-caller/ui";
 import { useDebounce } from "use-debounce";
 
 import { FooterHint } from "./footer-hint";
@@ -58,10 +58,10 @@ export function GameCountPreview({ spec }: { spec: ScenarioSpec }) {
   }
   if (isError) {
     return (
-      <XStack alignItems="center" justifyContent="space-between" gap="$md">
-        <FooterHint message="We couldn’t count the games." />
-        <TextLink label="Count again" size="small" onPress={() => void refetch()} />
-      </XStack>
+      <FooterHint
+        message="We couldn’t count the games."
+        action={{ label: "Count again", onPress: () => void refetch() }}
+      />
     );
   }
   return (

@@ -237,9 +237,10 @@ describe("draft", () => {
     const spec = { ...DOME_SPEC, filters: { items: [WIND_FILTER] } };
     loadScenarioDraft({ spec, player: buildPlayer() });
     await renderBuilder();
-    expect(await screen.findByRole("button", { name: "Run Scenario" })).toBeDisabled();
+    expect(await screen.findByText("The Wind filter needs Elite.")).toBeOnTheScreen();
+    expect(getRunButton()).toBeDisabled();
 
-    await pressControl("button", "Remove locked filter: Wind: 15 mph or more");
+    await pressControl("button", "Remove it");
 
     expect(getRunButton()).toBeEnabled();
   });

@@ -14,22 +14,20 @@ import { AppScreen } from "../../shell/app-screen";
 import { QueryBoundary } from "../../shell/query-boundary";
 import { RunButton } from "../../shell/run-button";
 import { BuilderFields } from "./builder-fields";
-import { FooterHint } from "./footer-hint";
+import { DraftHint } from "./draft-hint";
 import { GameCountPreview } from "./game-count-preview";
 
 const TITLE = "New Scenario";
 
 function ScenarioBuilder({ catalog }: { catalog: Catalog }) {
-  const { form, draft, spec, issues } = useScenarioForm(catalog);
-  const [issue] = issues;
+  const scenarioForm = useScenarioForm(catalog);
+  const { form, draft, spec } = scenarioForm;
   const { startRun, isRunning, retryableError } = useScenarioRun(spec);
   const hasDraft = useHasScenarioDraft();
 
   const footer = (
     <>
-      {issue && (
-        <FooterHint message={issue.message} tone={issue.code === "custom" ? "warning" : "muted"} />
-      )}
+      <DraftHint catalog={catalog} {...scenarioForm} />
       {retryableError && <Notice variant="error" message={getErrorMessage(retryableError)} />}
       {spec && !retryableError && <GameCountPreview key={spec.mode} spec={spec} />}
       <RunButton
