@@ -1,9 +1,12 @@
+import getPort from "get-port";
 import which from "which";
 
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 
-export const API_PORT = process.env.E2E_API_PORT || "8100";
-export const APP_PORT = process.env.E2E_APP_PORT || "8181";
+// A run starts its servers on free ports, which its workers inherit through the environment.
+// Set these variables to reuse servers that are already running.
+export const API_PORT = (process.env.E2E_API_PORT ||= String(await getPort()));
+export const APP_PORT = (process.env.E2E_APP_PORT ||= String(await getPort()));
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const APP_URL = `http://localhost:${APP_PORT}`;
 

@@ -47,7 +47,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps) {
       <TextField
         label="E-mail"
         placeholder="you@example.com"
-        hint="No password. New here? This creates your account."
+        hint="New or returning, no password needed."
         error={fieldState.error?.message ?? sendError}
         value={field.value}
         onChangeText={handleChangeText}

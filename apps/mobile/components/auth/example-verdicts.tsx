@@ -6,7 +6,7 @@ const EXTENT = 9;
 
 const EXAMPLES = [
   {
-    question: "Better without the WR1?",
+    question: "Better as the WR1?",
     verdict: "Clear effect",
     interval: { estimate: 5.5, low: 2.5, high: 8.5, summary: "The likely range is above zero." },
   },
@@ -16,7 +16,7 @@ const EXAMPLES = [
     interval: { estimate: -4.5, low: -8, high: -1, summary: "The likely range is below zero." },
   },
   {
-    question: "Better in prime time?",
+    question: "Better after a bye?",
     verdict: "Probably noise",
     interval: { estimate: -1.5, low: -7, high: 4, summary: "The likely range includes zero." },
   },

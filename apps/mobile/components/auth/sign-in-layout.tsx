@@ -1,4 +1,4 @@
-import { Glow, Heading, LogoMark, Screen, Text, XStack, YStack } from "@signal-caller/ui";
+import { Glow, Heading, LogoMark, Screen, SPACE, Text, XStack, YStack } from "@signal-caller/ui";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 
@@ -19,7 +19,7 @@ export function SignInLayout({ title, description, footer, children }: SignInLay
 
   return (
     <Screen backdrop={<Glow tone="accent" />} banner={<OfflineBanner />} footer={footer}>
-      <YStack gap={isTall ? "$xl" : "$md"} paddingTop={isTall ? "$target" : "$sm"}>
+      <YStack gap={isTall ? "$xl" : "$md"} paddingTop={isTall ? 2 * SPACE.xxl : SPACE.sm}>
         <XStack alignItems="center" justifyContent="space-between">
           <LogoMark />
           <LegalLinks />

@@ -10,7 +10,7 @@ function RunMeter({ label, usage: { remaining, limit } }: { label: string; usage
   const isAtLimit = remaining === 0;
 
   return (
-    <YStack flex={1} gap="$xs">
+    <YStack flexGrow={1} flexShrink={1} gap="$xs">
       <XStack flexWrap="wrap" alignItems="baseline" justifyContent="space-between">
         <Text variant="caption" tone="muted">
           {label}

@@ -8,7 +8,7 @@ export function NotFoundScreen() {
         <EmptyState
           icon={SearchXIcon}
           title="Out of bounds"
-          message="That link doesn’t lead anywhere in Signal Caller."
+          message="That link doesn’t lead anywhere."
         />
       </YStack>
     </Screen>
