@@ -136,6 +136,20 @@ test("acceptance check 10: offline, saved items open and Run is disabled", async
   await expect(getButton(page, "Run Analysis")).toBeEnabled();
 });
 
+test("200 typical items fit in half of Android's 6 MB of AsyncStorage", async ({ page, api }) => {
+  await saveScenario(api, SCENARIO_TITLE);
+  await saveAnalysis(api);
+  await page.goto("/");
+  await waitForCachedText(page, '"sideA"');
+  await waitForCachedText(page, '"residuals"');
+
+  const entries = await page.evaluate(() => Object.entries(localStorage));
+
+  const cacheText = entries.filter(([key]) => key.startsWith("saved:")).join();
+  const bytesPerItem = Buffer.byteLength(cacheText) / 2;
+  expect(200 * bytesPerItem).toBeLessThan(3 * 1024 * 1024);
+});
+
 test("acceptance check 12: after deletion, a new sign-in is Free with nothing saved", async ({
   page,
   api,

@@ -16,17 +16,17 @@ const BENEFITS = [
   {
     icon: BookmarkIcon,
     title: "Pick up where you left off",
-    subtitle: "Results reopen as you left them, on any device.",
+    subtitle: "Results reopen as they were, on any device.",
   },
   {
     icon: RefreshCwIcon,
     title: "See what moved",
-    subtitle: "When new games come in, one tap updates the answer.",
+    subtitle: "One tap adds the newest games.",
   },
   {
     icon: WifiOffIcon,
     title: "Open them anywhere",
-    subtitle: "They work offline, and opening one never uses a run.",
+    subtitle: "They open offline and never use a run.",
   },
 ];
 

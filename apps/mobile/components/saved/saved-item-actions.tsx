@@ -36,7 +36,7 @@ function openBuilder({ type, spec, result }: SavedItem): void {
 
 function RerunNotice({ rerun, hasNewData }: { rerun: RerunState; hasNewData: boolean }) {
   if (!hasNewData) {
-    return rerun.changes && <Notice variant="success" title="Updated" message={rerun.changes} />;
+    return rerun.changes && <Notice variant="success" message={rerun.changes} />;
   }
   return rerun.error ? (
     <Notice variant="error" message={getErrorMessage(rerun.error)} />

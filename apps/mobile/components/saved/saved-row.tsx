@@ -1,5 +1,13 @@
 import type { SavedSummary } from "@signal-caller/api-client/schema";
-import { Avatar, EllipsisIcon, IconButton, ListRow, SPACE, Text, XStack } from "@signal-caller/ui";
+import {
+  Avatar,
+  EllipsisVerticalIcon,
+  IconButton,
+  ListRow,
+  SPACE,
+  Text,
+  XStack,
+} from "@signal-caller/ui";
 import { router } from "expo-router";
 
 import { formatDifference, formatOutcome } from "../../lib/saved/wording";
@@ -14,11 +22,9 @@ export function SavedRow({ summary, onOpenOptions }: SavedRowProps) {
   const { id, title, preview, hasNewData } = summary;
   const outcome = formatOutcome(preview);
   const difference = preview.type === "scenario" ? formatDifference(preview) : null;
-  const differenceText = difference && <Text variant="value">{difference}</Text>;
 
-  // The options button takes the row's end, so the difference then follows the verdict.
   const subtitle = (
-    <XStack flexWrap="wrap" alignItems="center" columnGap="$sm" rowGap="$xxs" paddingTop="$xxs">
+    <XStack flexWrap="wrap" alignItems="center" columnGap={6} rowGap="$xxs" paddingTop="$xxs">
       {preview.type === "scenario" ? (
         <VerdictBadge verdict={preview.verdict} />
       ) : (
@@ -26,10 +32,14 @@ export function SavedRow({ summary, onOpenOptions }: SavedRowProps) {
           {outcome}
         </Text>
       )}
-      {onOpenOptions && differenceText}
       {hasNewData && (
         <Text variant="captionStrong" tone="accent">
           New data
+        </Text>
+      )}
+      {difference && (
+        <Text variant="value" marginLeft="auto">
+          {difference}
         </Text>
       )}
     </XStack>
@@ -39,7 +49,7 @@ export function SavedRow({ summary, onOpenOptions }: SavedRowProps) {
     <ListRow
       title={title}
       subtitle={subtitle}
-      accessibleName={[title, outcome, difference, hasNewData && "New data"]
+      accessibleName={[title, outcome, hasNewData && "New data", difference]
         .filter(Boolean)
         .join(", ")}
       leading={
@@ -49,13 +59,12 @@ export function SavedRow({ summary, onOpenOptions }: SavedRowProps) {
           color={preview.color}
         />
       }
-      trailing={!onOpenOptions && differenceText}
       hasChevron={false}
       action={
         onOpenOptions && (
-          <XStack marginRight={-SPACE.md}>
+          <XStack marginRight={-SPACE.lg}>
             <IconButton
-              icon={EllipsisIcon}
+              icon={EllipsisVerticalIcon}
               tone="muted"
               label={`Options for ${title}`}
               onPress={onOpenOptions}

@@ -46,6 +46,14 @@ def test_invalid_update_gets_422_and_changes_nothing(elite_client, fields):
     assert elite_client.get(url).json() == expected_item
 
 
+def test_error_names_the_invalid_field_of_an_analysis_result(elite_client):
+    url = save_item(elite_client, "analysis")
+
+    response = elite_client.patch(url, json={"result": build_result("analysis", r2="high")})
+
+    assert response.json()["message"].startswith("result.analysis.r2: ")
+
+
 def test_item_over_256_kb_gets_413(elite_client):
     result = build_result(explanation="x" * 256 * 1024)
 

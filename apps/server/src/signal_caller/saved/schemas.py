@@ -4,7 +4,15 @@ from datetime import datetime
 from typing import Annotated, Final, Literal, Self
 from uuid import UUID, uuid4
 
-from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints, model_validator
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    Discriminator,
+    Field,
+    StringConstraints,
+    Tag,
+    model_validator,
+)
 
 from signal_caller.analyze.schemas import AnalysisResult, AnalysisSpec
 from signal_caller.dataset.models import Position
@@ -80,11 +88,21 @@ class SaveAnalysisRequest(SaveRequestBase):
 SaveRequest = Annotated[SaveScenarioRequest | SaveAnalysisRequest, Field(discriminator="type")]
 
 
+def infer_result_type(result: object) -> SavedType:
+    """Choose one schema, so that a validation error names a field of the intended type."""
+    has_coefficients = isinstance(result, dict) and "coefficients" in result
+    return "analysis" if has_coefficients or isinstance(result, AnalysisResult) else "scenario"
+
+
+SavedResult = Annotated[
+    Annotated[ScenarioResult, Tag("scenario")] | Annotated[AnalysisResult, Tag("analysis")],
+    Discriminator(infer_result_type),
+]
+
+
 class SavedItemUpdate(StoredRequest):
     title: Title | None = None
-    result: ScenarioResult | AnalysisResult | None = Field(
-        default=None, description="A new result of the item's spec."
-    )
+    result: SavedResult | None = Field(default=None, description="A new result of the item's spec.")
     view_state: ViewState | None = None
     last_opened_at: AwareDatetime | None = Field(
         default=None,
