@@ -4,6 +4,7 @@ export const Text = styled(TamaguiText, {
   // Without this, native text in a row overflows instead of wrapping.
   flexShrink: 1,
   textAlign: "left",
+  maxFontSizeMultiplier: 2,
 
   variants: {
     variant: {
@@ -38,6 +39,7 @@ export const Text = styled(TamaguiText, {
       error: { color: "$error" },
       onAccent: { color: "$onAccent" },
       onBrand: { color: "$onBrand" },
+      onGold: { color: "$onGold" },
       onTeam: { color: "$onTeam" },
       onWarning: { color: "$onWarning" },
     },

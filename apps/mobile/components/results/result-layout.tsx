@@ -79,6 +79,7 @@ export function ResultLayout({
 }: ResultLayoutProps) {
   const { sectionState, scrollViewRef, restoreScroll, recordScroll } = useViewState(viewStateProps);
   const [isTitleVisible, setIsTitleVisible] = useState(false);
+  const insets = useSafeAreaInsets();
   const backgroundColor = getTeamBackground(teamColor);
 
   function handleScroll({
@@ -95,7 +96,6 @@ export function ResultLayout({
         title={isTitleVisible ? title : undefined}
         action={headerAction}
       />
-      <OfflineBanner />
       <ScrollView
         ref={scrollViewRef}
         testID="result-scroll-view"
@@ -116,10 +116,13 @@ export function ResultLayout({
           <SectionContext value={sectionState}>{children}</SectionContext>
         </YStack>
       </ScrollView>
-      {actions && (
+      <OfflineBanner />
+      {actions ? (
         <ActionBar>
           <XStack gap="$sm">{actions}</XStack>
         </ActionBar>
+      ) : (
+        <YStack height={insets.bottom} />
       )}
     </YStack>
   );

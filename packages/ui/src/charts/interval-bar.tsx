@@ -63,21 +63,22 @@ function IntervalMarks({
 
 interface IntervalBarProps extends Interval {
   formatValue: (value: number) => string;
+  /** Values that the axis must also cover. Bars that pass the same domain share one scale. */
+  domain?: readonly [number, number];
   summary: string;
 }
 
 function IntervalCanvas({
   width,
   formatValue,
+  domain = [0, 0],
   ...interval
 }: Omit<IntervalBarProps, "summary"> & { width: number }) {
   const colors = useColors();
   const { estimate, low, high } = interval;
   const { height, thickness, inset } = REGULAR;
-  const scale = scaleLinear(
-    [Math.min(0, low, estimate), Math.max(0, high, estimate)],
-    [inset, width - inset],
-  );
+  const values = [0, low, estimate, high, ...domain];
+  const scale = scaleLinear([Math.min(...values), Math.max(...values)], [inset, width - inset]);
   const [lowText, highText] = [formatValue(low), formatValue(high)];
   const [lowX, highX] = separateLabels(
     { x: scale(low), width: getLabelWidth(lowText) },

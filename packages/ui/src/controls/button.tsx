@@ -9,7 +9,7 @@ import { Touchable } from "./touchable";
 const VARIANTS = {
   primary: { background: "$accent", tone: "onAccent" },
   secondary: { background: "$raised", tone: "default" },
-  elite: { background: "$warning", tone: "onWarning" },
+  elite: { background: "$gold", tone: "onGold" },
   danger: { background: "$errorTint", tone: "error" },
   ghost: { background: "transparent", tone: "muted" },
   turf: { background: "$brand", tone: "onBrand" },

@@ -1,47 +1,39 @@
 import type { ReactNode } from "react";
-import { Circle, YStack } from "tamagui";
+import { YStack } from "tamagui";
 
 import { Button } from "../controls/button";
 import type { IconComponent } from "../create-icon";
 import { CircleAlertIcon, RefreshCwIcon } from "../icons";
+import { IconCircle, type IconCircleProps } from "../lists/icon-circle";
 import { Heading, Text } from "../text";
 import { useAnnouncement } from "./use-announcement";
-
-const VARIANTS = {
-  neutral: { background: "$raised", iconColor: "$muted", role: undefined },
-  elite: { background: "$warningTint", iconColor: "$warning", role: undefined },
-  error: { background: "$errorTint", iconColor: "$error", role: "alert" },
-} as const;
 
 interface EmptyStateProps {
   icon: IconComponent;
   title?: string;
   message: string;
-  variant?: keyof typeof VARIANTS;
+  variant?: IconCircleProps["variant"];
   /** Actions, shown under the message. */
   children?: ReactNode;
 }
 
 export function EmptyState({
-  icon: Icon,
+  icon,
   title,
   message,
   variant = "neutral",
   children,
 }: EmptyStateProps) {
-  const { background, iconColor, role } = VARIANTS[variant];
   return (
     <YStack alignItems="center" gap="$lg" paddingHorizontal="$lg" paddingVertical="$xxl">
-      <Circle size={64} backgroundColor={background}>
-        <Icon size={28} color={iconColor} />
-      </Circle>
+      <IconCircle icon={icon} variant={variant} size="large" />
       <YStack gap={6} maxWidth={300}>
         {title ? (
           <Heading variant="header" textAlign="center">
             {title}
           </Heading>
         ) : null}
-        <Text role={role} tone="muted" textAlign="center">
+        <Text role={variant === "error" ? "alert" : undefined} tone="muted" textAlign="center">
           {message}
         </Text>
       </YStack>

@@ -9,7 +9,7 @@ import { FieldFrame, useFieldStatus } from "./field-frame";
 const INPUT_STYLE = {
   minHeight: 72,
   maxHeight: 168,
-  fontFamily: FONT_FAMILIES.semiBold,
+
   fontSize: 17,
   lineHeight: 24,
 };
@@ -30,7 +30,7 @@ export function MultilineField(props: MultilineFieldProps) {
           textAlignVertical="top"
           {...props}
           {...focusProps}
-          style={INPUT_STYLE}
+          style={[INPUT_STYLE, props.value !== "" && { fontFamily: FONT_FAMILIES.semiBold }]}
         />
         <Text variant="caption" tone={isFull ? "warning" : "muted"} textAlign="right" isTabular>
           {`${props.value.length}/${props.maxLength}`}

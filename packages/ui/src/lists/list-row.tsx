@@ -43,7 +43,7 @@ function RowContent({
     <XStack minHeight="$row" alignItems="center" gap={10} paddingVertical="$md">
       {leading}
       {Icon && <Icon size={18} color={iconColor} />}
-      <YStack flex={1} gap="$xxs">
+      <YStack flex={1} gap={typeof subtitle === "string" ? "$xxs" : "$xs"}>
         <Text variant={textVariant} tone={isDisabled ? "muted" : tone}>
           {title}
         </Text>

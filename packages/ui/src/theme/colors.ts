@@ -4,6 +4,8 @@ export type ColorScheme = "light" | "dark";
 const FIXED_COLORS = {
   brand: "#4fd67c",
   onBrand: "#06210f",
+  gold: "#f5c84b",
+  onGold: "#241b02",
   turf: "#1c6b39",
   onTeam: "#ffffff",
 };

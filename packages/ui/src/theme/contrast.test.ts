@@ -16,7 +16,7 @@ const TEXT_BACKGROUNDS: [ColorName, ColorName[]][] = [
   ["onAccent", ["accent"]],
   ["onBrand", ["brand"]],
   ["onTeam", ["turf"]],
-  ["onWarning", ["warning"]],
+  ["onGold", ["gold"]],
 ];
 
 const COLOR_PAIRS = TEXT_BACKGROUNDS.flatMap(([text, backgrounds]) =>
