@@ -1,11 +1,18 @@
-import { Glow, Heading, LogoMark, Screen, SPACE, Text, XStack, YStack } from "@signal-caller/ui";
+import {
+  Glow,
+  Heading,
+  LogoMark,
+  Screen,
+  SPACE,
+  Text,
+  useIsShortWindow,
+  XStack,
+  YStack,
+} from "@signal-caller/ui";
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { OfflineBanner } from "../shell/offline-banner";
 import { LegalLinks } from "./legal-links";
-
-const MIN_TALL_SCREEN_HEIGHT = 780;
 
 interface SignInLayoutProps {
   title: string;
@@ -15,11 +22,11 @@ interface SignInLayoutProps {
 }
 
 export function SignInLayout({ title, description, footer, children }: SignInLayoutProps) {
-  const isTall = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
+  const isShort = useIsShortWindow();
 
   return (
     <Screen backdrop={<Glow tone="accent" />} banner={<OfflineBanner />} footer={footer}>
-      <YStack gap={isTall ? "$xl" : "$md"} paddingTop={isTall ? 2 * SPACE.xxl : SPACE.sm}>
+      <YStack gap={isShort ? "$md" : "$xl"} paddingTop={isShort ? SPACE.sm : 2 * SPACE.xxl}>
         <XStack alignItems="center" justifyContent="space-between">
           <LogoMark />
           <LegalLinks />

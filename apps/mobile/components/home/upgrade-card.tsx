@@ -1,7 +1,7 @@
 import {
   ChevronRightIcon,
-  Circle,
   CrownIcon,
+  IconCircle,
   PressableCard,
   Text,
   XStack,
@@ -21,9 +21,7 @@ export function UpgradeCard() {
       onPress={() => openPaywall("upgrade")}
     >
       <XStack alignItems="center" gap="$md">
-        <Circle size={40} backgroundColor="$warning">
-          <CrownIcon size={20} color="$onWarning" />
-        </Circle>
+        <IconCircle icon={CrownIcon} variant="gold" />
         <YStack flex={1} gap="$xxs">
           <Text variant="title" tone="warning">
             {TITLE}
