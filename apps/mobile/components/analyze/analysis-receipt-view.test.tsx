@@ -79,7 +79,7 @@ test("marks a zeroed term", async () => {
 });
 
 test("says that a rare level has no interval", async () => {
-  const missing = { lo95: null, hi95: null, p: null, effectLo95: null, effectHi95: null };
+  const missing = { lo95: null, hi95: null, p: null };
   await renderReceipt({ coefficients: [buildCoefficient(missing)] });
 
   expect(getRow("Q2 vs Q1 (baseline), +0.66, No range or p-value, β +0.11")).toBeOnTheScreen();

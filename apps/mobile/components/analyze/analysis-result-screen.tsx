@@ -33,7 +33,7 @@ function FailureActions({ kind, onRetry }: Pick<Failure, "kind"> & { onRetry: ()
   return (
     <>
       {!isAtLimit && <EditButton variant="secondary" />}
-      <YStack flex={1}>
+      <YStack flexGrow={1} maxWidth="100%">
         <RunButton kind="analyze" label="Try again" isRetry={!isAtLimit} onPress={onRetry} />
       </YStack>
     </>

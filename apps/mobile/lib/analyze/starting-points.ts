@@ -43,7 +43,7 @@ export function getStartingPoints(
       id: "venue",
       question: "Does the venue matter?",
       response: scoringStatId,
-      fields: findFields(["location", "roof"]),
+      fields: findFields(["location", "surface"]),
     },
   ];
 }

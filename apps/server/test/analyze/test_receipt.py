@@ -57,6 +57,17 @@ def test_headline_claims_only_what_the_intervals_support(
     assert run_analysis(free_client, build_spec(**options))["headline"] == expected
 
 
+def test_headline_qualifies_an_effect_that_another_predictor_reverses(free_client, create_games):
+    # Points rise with targets, but fall with them at equal catches.
+    catches = [count // 2 + index % 2 for index, count in enumerate(TARGETS)]
+    points = add_noise([5 * caught - count for caught, count in zip(catches, TARGETS, strict=True)])
+    create_games(fp_ppr=points, targets=TARGETS, rec=catches)
+
+    result = run_analysis(free_client, build_spec(fields=["rec", "targets"]))
+
+    assert result["headline"] == "Alex Rivers had fewer points with more targets, all else equal."
+
+
 def test_headline_does_not_rest_on_a_level_from_one_game(free_client, create_games):
     create_games(fp_ppr=add_noise([40] + [10] * 11), roof=["dome"] + ["outdoor"] * 11)
 

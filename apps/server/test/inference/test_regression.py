@@ -24,7 +24,7 @@ def test_standardized_beta_of_one_predictor_is_its_correlation(generator):
     (term,) = fit_regression(predictor[:, None], response, np.arange(40)).terms
 
     expected = np.corrcoef(predictor, response)[0, 1]
-    assert term.estimate * term.standardizing_factor == pytest.approx(expected)
+    assert term.standardized_beta == pytest.approx(expected)
 
 
 def test_predictor_that_follows_the_clusters_gets_the_cluster_robust_interval(generator):

@@ -9,7 +9,7 @@ import {
 import { findGranularityConflict } from "../../../lib/analyze/draft-schema";
 import { type CatalogField, isFieldForPosition } from "../../../lib/filters/catalog";
 import { FooterHint } from "../../scenario/builder/footer-hint";
-import type { FormSectionProps } from "./form-parts";
+import { type FormSectionProps, HelpText } from "./form-parts";
 
 const SECTION_TITLES = ["Within the game", "The game", "Box score and usage"] as const;
 
@@ -55,12 +55,9 @@ export function PredictorSheet({ catalog, form, draft, isOpen, onClose }: Predic
   const footer = (
     <>
       <FooterHint
-        message={`${predictors.length} of ${MAX_PREDICTOR_COUNT} picked${isFull ? ". Remove one to add another." : ""}`}
+        message={`${predictors.length} of ${MAX_PREDICTOR_COUNT} picked`}
         tone={isFull ? "warning" : "muted"}
       />
-      {!isFull && fields.some(findConflict) && (
-        <FooterHint message="Dimmed choices would mix whole-game stats with single plays." />
-      )}
       <Button label="Done" onPress={onClose} />
     </>
   );
@@ -74,6 +71,9 @@ export function PredictorSheet({ catalog, form, draft, isOpen, onClose }: Predic
           </ChipGroup>
         </Section>
       ))}
+      {!isFull && fields.some(findConflict) && (
+        <HelpText>Dimmed choices would mix whole-game stats with single plays.</HelpText>
+      )}
     </Sheet>
   );
 }

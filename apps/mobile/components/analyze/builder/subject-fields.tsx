@@ -34,7 +34,7 @@ export function SubjectFields({ catalog, form, draft }: FormSectionProps) {
             value={subject.position}
             onChange={(position) => updateSubject({ position })}
           />
-          <HelpText>Every game by every player at the position, backups included.</HelpText>
+          <HelpText>Everyone at the position, backups included.</HelpText>
         </YStack>
       )}
     </>

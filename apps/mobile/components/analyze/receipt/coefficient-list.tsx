@@ -3,17 +3,14 @@ import { Badge, Divider, FadeIn, MiniIntervalBar, Text, XStack, YStack } from "@
 
 import { formatCoefficient } from "../../../lib/analyze/wording";
 
-/** Keeps the scale defined when a penalty has set every bound to zero. */
-const MIN_EXTENT = 0.001;
-
 interface CoefficientRowProps {
   coefficient: Coefficient;
-  /** The standardized effect at either edge of the interval bar. */
+  /** The effect at either edge of the interval bar. */
   extent: number;
 }
 
 function CoefficientRow({ coefficient, extent }: CoefficientRowProps) {
-  const { label, detail, effectSize, effectLo95, effectHi95, excludesZero, isZeroed } = coefficient;
+  const { label, detail, est, lo95, hi95, excludesZero, isZeroed } = coefficient;
   const { estimate, interval, statistics, percentChange } = formatCoefficient(coefficient);
   const spokenParts = [`${label} ${detail}`, estimate, percentChange, interval, statistics];
   return (
@@ -43,11 +40,11 @@ function CoefficientRow({ coefficient, extent }: CoefficientRowProps) {
           )}
         </YStack>
         {isZeroed && <Badge label="Zeroed" />}
-        {!isZeroed && effectLo95 !== null && effectHi95 !== null && (
+        {!isZeroed && lo95 !== null && hi95 !== null && (
           <MiniIntervalBar
-            estimate={effectSize}
-            low={effectLo95}
-            high={effectHi95}
+            estimate={est}
+            low={lo95}
+            high={hi95}
             extent={extent}
             isEmphasized={excludesZero}
             summary={excludesZero ? "The range stays clear of zero" : "The range includes zero"}
@@ -58,17 +55,24 @@ function CoefficientRow({ coefficient, extent }: CoefficientRowProps) {
   );
 }
 
-/** The bars share the standardized scale, so that effects in different units can be compared. */
+/** The levels of one predictor share a scale, so that their bars show its pattern. */
+function getExtent(coefficients: Coefficient[], term: string): number {
+  const levels = coefficients.filter((coefficient) => coefficient.term === term);
+  const values = levels.flatMap(({ est, lo95, hi95 }) => [est, lo95 ?? 0, hi95 ?? 0]);
+  return Math.max(...values.map(Math.abs));
+}
+
 export function CoefficientList({ coefficients }: { coefficients: Coefficient[] }) {
-  const bounds = coefficients.flatMap((item) => [item.effectLo95 ?? 0, item.effectHi95 ?? 0]);
-  const extent = Math.max(MIN_EXTENT, ...bounds.map(Math.abs));
   return (
     <YStack role="list" aria-label="Effects">
       {coefficients.map((coefficient, index) => (
         // Rows are only appended, and two quarterbacks can share a name.
         <FadeIn key={index} index={index}>
           {index > 0 && <Divider />}
-          <CoefficientRow coefficient={coefficient} extent={extent} />
+          <CoefficientRow
+            coefficient={coefficient}
+            extent={getExtent(coefficients, coefficient.term)}
+          />
         </FadeIn>
       ))}
     </YStack>

@@ -5,6 +5,7 @@ import {
   Divider,
   Heading,
   RefreshCwIcon,
+  SPACE,
   Text,
   XStack,
   YStack,
@@ -17,9 +18,11 @@ export function EffectsCard({ result }: { result: AnalysisResult }) {
   return (
     <Card gap={0}>
       <YStack gap="$sm">
-        <XStack alignItems="center" justifyContent="space-between" gap="$sm">
+        <XStack alignItems="center" justifyContent="space-between" gap="$lg">
           <Heading>{`Effect on ${result.responseLabel} per ${result.rowUnit}`}</Heading>
-          <GlossaryButton />
+          <YStack margin={-SPACE.md}>
+            <GlossaryButton />
+          </YStack>
         </XStack>
         {result.isBootstrap && <Badge icon={RefreshCwIcon} label="Bootstrap ranges and p-values" />}
       </YStack>

@@ -8,7 +8,7 @@ const DEFINITIONS = {
     "The effects that fit these games. A green bar stays clear of zero, the dashed line. A gray one could go either way.",
   "p-value": "How often luck alone would make an effect at least this big. 0.050 is 1 time in 20.",
   "Effect size (β)":
-    "The effect on one scale for every predictor, which the bars share. About 0.1 is small, 0.3 medium and 0.5 large.",
+    "The effect on one scale for every predictor. About 0.1 is small, 0.3 medium and 0.5 large.",
   "R² and adjusted R²":
     "The share of the ups and downs that the model accounts for, from 0 to 1. Adjusted R² takes off what extra predictors add by luck.",
   "RMSE and residuals":

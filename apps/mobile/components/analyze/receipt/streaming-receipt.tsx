@@ -6,11 +6,28 @@ import { ProgressSteps } from "./progress-steps";
 
 const DEFAULT_PLACEHOLDER_COUNT = 3;
 const MAX_PLACEHOLDER_COUNT = 6;
-const SUMMARY_HEIGHT = 138;
+const MEASURE_COUNT = 4;
 
 function describeActivity({ step }: AnalysisProgress): string {
   if (step === null) return "Loading games…";
   return step.step === "dataLoaded" ? `Fitting ${formatCount(step.n, "row")}…` : "Reading effects…";
+}
+
+function SummaryPlaceholder() {
+  return (
+    <Card gap="$md">
+      <XStack gap="$xl" paddingBottom="$md">
+        {Array.from({ length: MEASURE_COUNT }, (_, index) => (
+          <YStack key={index} flex={1} gap="$sm">
+            <Skeleton variant="line" height={22} />
+            <Skeleton variant="line" height={10} width="60%" />
+          </YStack>
+        ))}
+      </XStack>
+      <Skeleton variant="line" height={10} />
+      <Skeleton variant="line" height={10} width="70%" />
+    </Card>
+  );
 }
 
 function CoefficientPlaceholder() {
@@ -34,7 +51,7 @@ export function StreamingReceipt({ progress }: { progress: AnalysisProgress }) {
   return (
     <>
       <ProgressSteps step={step} receivedCount={coefficients.length} />
-      <Skeleton height={SUMMARY_HEIGHT} />
+      <SummaryPlaceholder />
       <Card gap={0}>
         <XStack alignItems="center" justifyContent="space-between" gap="$sm">
           <Text variant="title" aria-live="polite">

@@ -1,6 +1,8 @@
 """The headline of a receipt. It claims only what the intervals support, and never a cause."""
 
-from signal_caller.analyze.design import LevelTerm, Term
+import numpy as np
+
+from signal_caller.analyze.design import Design, LevelTerm, Term
 from signal_caller.analyze.question import AnalysisQuestion
 from signal_caller.dataset.catalog.fields import OVERTIME_QUARTER
 from signal_caller.dataset.catalog.stats import POSITION_LABELS, STATS
@@ -27,7 +29,9 @@ MIN_NAMED_LEVEL_COUNT = 4
 Estimates = dict[Term, TermEstimate]
 
 
-def format_headline(question: AnalysisQuestion, estimates: Estimates, is_exact: bool) -> str:
+def format_headline(
+    question: AnalysisQuestion, design: Design, estimates: Estimates, is_exact: bool
+) -> str:
     subject = question.player.name if question.player else POSITION_LABELS[question.position]
     possessive = f"{subject}’" if subject.endswith("s") else f"{subject}’s"
     response = lowercase_label(question.response.label)
@@ -41,7 +45,8 @@ def format_headline(question: AnalysisQuestion, estimates: Estimates, is_exact: 
             claim = f"{possessive} {response} changed with {label} along a curve."
         else:
             change = _format_change(question, estimates[term])
-            claim = f"{subject} had {change} {_format_condition(term)}."
+            qualifier = ", all else equal" if _is_sign_reversed(design, term, estimates) else ""
+            claim = f"{subject} had {change} {_format_condition(term)}{qualifier}."
         return f"{claim} {_describe_unclear_predictor(estimates)}".strip()
 
     if any(estimate.excludes_zero for estimate in estimates.values()):
@@ -58,8 +63,7 @@ def _choose_leading_term(question: AnalysisQuestion, estimates: Estimates) -> Te
 
     def get_rank(term: Term) -> tuple[bool, float]:
         is_expected = term.predictor in question.formula_predictors or is_overtime(term)
-        estimate = estimates[term]
-        return not is_expected, abs(estimate.estimate * estimate.standardizing_factor)
+        return not is_expected, abs(estimates[term].standardized_beta)
 
     return max(terms, key=get_rank, default=None)
 
@@ -79,6 +83,16 @@ def _is_supported(term: Term, estimates: Estimates) -> bool:
     if len(estimates) >= MANY_TERMS_COUNT:
         return estimate.p_value < STRICT_SIGNIFICANCE_LEVEL
     return estimate.excludes_zero
+
+
+def _is_sign_reversed(design: Design, term: Term, estimates: Estimates) -> bool:
+    """Whether the term points the other way when the remaining predictors are ignored."""
+    is_compared = np.ones(len(design.response), dtype=bool)
+    for other in design.terms:
+        if isinstance(other, LevelTerm) and other.predictor is term.predictor and other is not term:
+            is_compared &= other.values == 0
+    covariance = np.cov(term.values[is_compared], design.response[is_compared])[0, 1]
+    return bool(covariance * estimates[term].estimate <= 0)
 
 
 def _format_change(question: AnalysisQuestion, estimate: TermEstimate) -> str:

@@ -15,6 +15,10 @@ from signal_caller.usage.quota import RunRequest, check_quota
 from signal_caller.usage.schemas import IdempotencyKey
 
 SEND_TIMEOUT_SECONDS = 30
+# FastAPI would document an error response with the stream's media type.
+JSON_ERROR = {
+    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}}
+}
 
 router = APIRouter(prefix="/analyze", tags=["analyze"], lifespan=limit_blas_threads)
 
@@ -26,7 +30,11 @@ async def get_fit_function() -> FitAnalysis:
 @router.post(
     "/run",
     response_class=EventSourceResponse,
-    responses={200: {"model": AnalysisEvents, "description": "A stream of server-sent events."}},
+    responses={
+        200: {"model": AnalysisEvents, "description": "A stream of server-sent events."},
+        "4XX": JSON_ERROR,
+        "5XX": JSON_ERROR,
+    },
 )
 def run_analysis(
     spec: AnalysisSpec,

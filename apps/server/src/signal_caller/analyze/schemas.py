@@ -94,8 +94,6 @@ class Coefficient(Schema):
     p: float | None
     effect_size: float = Field(description="Standardized β.")
 
-    effect_lo95: float | None = Field(description="`lo95` on the scale of `effectSize`.")
-    effect_hi95: float | None
     percent_change: float | None = Field(description="Set for an exponential model.")
     label: str = Field(examples=["Q4", "Score margin"])
     detail: str = Field(examples=["vs Q1 (baseline)", "per point"])

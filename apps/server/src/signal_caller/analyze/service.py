@@ -60,7 +60,7 @@ def fit_analysis(question: AnalysisQuestion, design: Design) -> AnalysisResult:
         color=design.sample.player.team_color if design.sample.player else POSITION_GROUP_COLOR,
         seasons=question.seasons,
         title=wording.format_title(question),
-        headline=format_headline(question, estimates, regression.is_exact),
+        headline=format_headline(question, design, estimates, regression.is_exact),
         response_label=lowercase_label(question.response.label),
         row_unit=question.row_unit,
         n_label=f"{question.row_unit.capitalize()}s",
@@ -84,7 +84,7 @@ def _omit_unreliable_interval(
 def _build_coefficient(
     question: AnalysisQuestion, term: Term, estimate: TermEstimate
 ) -> Coefficient:
-    field_id, factor = term.predictor.field.id, estimate.standardizing_factor
+    field_id = term.predictor.field.id
     low, high = estimate.interval or (None, None)
     has_percent_change = question.is_log_scale and estimate.estimate < MAX_LOG_ESTIMATE
     has_l1_penalty = question.penalty is not None and question.penalty.l1_ratio > 0
@@ -95,9 +95,7 @@ def _build_coefficient(
         lo95=low,
         hi95=high,
         p=estimate.p_value,
-        effect_size=estimate.estimate * factor,
-        effect_lo95=None if low is None else low * factor,
-        effect_hi95=None if high is None else high * factor,
+        effect_size=estimate.standardized_beta,
         percent_change=100 * expm1(estimate.estimate) if has_percent_change else None,
         label=wording.format_term_label(term),
         detail=wording.format_term_detail(term),

@@ -16,7 +16,14 @@ MAX_TITLE_LENGTH = 80
 REGULARIZATION_LABELS = {"lasso": "Lasso", "ridge": "Ridge", "elasticnet": "Elastic Net"}
 SUPERSCRIPTS = {1: "", 2: "²", 3: "³", 4: "⁴"}
 # One unit of a numeric field, where its label does not name it.
-UNITS_BY_FIELD_ID = {"tempF": "°F", "windMph": "mph", "scoreMargin": "point", "yardsToGo": "yard"}
+UNITS_BY_FIELD_ID = {
+    "tempF": "°F",
+    "windMph": "mph",
+    "scoreMargin": "point",
+    "yardsToGo": "yard",
+    "week": "week later",
+    "season": "season later",
+}
 
 
 def join_names(names: Sequence[str], max_count: int = MAX_LISTED_NAME_COUNT) -> str:

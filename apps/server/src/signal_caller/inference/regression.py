@@ -19,8 +19,7 @@ class TermEstimate:
     estimate: float
     interval: Interval | None
     p_value: float | None
-    # sd(x) / sd(y), which turns the estimate or a bound into a standardized β.
-    standardizing_factor: float
+    standardized_beta: float
 
     @property
     def excludes_zero(self) -> bool:
@@ -101,5 +100,5 @@ def _rescale_slope(slopes: Slopes, index: int, scale: float, response_scale: flo
         estimate=estimate,
         interval=None if isnan(p_value) else Interval(low, high),
         p_value=None if isnan(p_value) else p_value,
-        standardizing_factor=scale / response_scale,
+        standardized_beta=estimate * scale / response_scale,
     )
