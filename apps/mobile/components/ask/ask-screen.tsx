@@ -64,7 +64,7 @@ export function AskScreen() {
     <AppScreen title="Ask in plain English" navigation="back" footer={footer}>
       <MultilineField
         label="Your question"
-        placeholder="Ask how a player does at home, in the cold, without a teammate…"
+        placeholder="What do you want to test?"
         value={field.value}
         maxLength={MAX_QUESTION_LENGTH}
         error={fieldState.error?.message}

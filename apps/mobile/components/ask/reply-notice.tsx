@@ -21,7 +21,7 @@ export function ReplyNotice({ error, decline }: Pick<Ask, "error" | "decline">) 
   return (
     <FadeIn>
       {decline.candidates?.length ? (
-        <Notice variant="success" icon={UsersIcon} title={title} message={reason} />
+        <Notice variant="info" icon={UsersIcon} title={title} message={reason} />
       ) : (
         <Notice variant="warning" title={title} message={`${reason} No run was used.`} />
       )}

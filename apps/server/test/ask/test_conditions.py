@@ -30,6 +30,7 @@ SYNONYMS = [
     ("in the first half of the season", "week", [None, 9]),
     ("on 3rd or 4th down", "down", [3, 4]),
     ("in cold vs warm weather", "tempF", [None, 40]),
+    ("when the weather turns cold", "tempF", [None, 40]),
     ("when it's windy", "windMph", [15, None]),
     ("in short yardage", "yardsToGo", [None, 3]),
 ]
@@ -68,6 +69,7 @@ NEGATIONS = [
 
 TEAMS = [
     ("vs Dallas", "opponent", "DAL"),
+    ("puts up against Dallas", "opponent", "DAL"),
     ("vs NO", "opponent", "NO"),
     ("vs the Giants", "opponent", "NYG"),
     ("when he plays the Niners", "opponent", "SF"),

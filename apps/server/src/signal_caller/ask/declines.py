@@ -37,6 +37,7 @@ def quote_phrases(phrases: Iterable[str]) -> str:
 HOW_TO_ASK = "Ask how one player has done with or without a teammate, or in one situation."
 
 PREDICTION = Decline("We don’t predict games", HOW_TO_ASK)
+SCHEDULE = Decline("We don’t track schedules", HOW_TO_ASK)
 ADVICE = Decline("We don’t make lineup calls", HOW_TO_ASK)
 TOO_MANY_WORDS = Decline("Try a shorter question", HOW_TO_ASK)
 UNKNOWN_WORDS = Decline(

@@ -17,7 +17,7 @@ from signal_caller.scenario.service import count_side_games
 
 EXAMPLE_TEMPLATES: list[tuple[Position, str]] = [
     ("QB", "Does {player} score more in domes?"),
-    ("WR", "{player} targets without {teammate}"),
+    ("WR", "{surname} targets without {teammate}"),
     ("RB", "{player} carries when trailing"),
     ("QB", "{player} passing yards in the cold"),
     ("TE", "Is {player} better in prime time?"),
@@ -52,7 +52,9 @@ def _generate_examples(
         teammate_name = (
             _find_teammate_name(session, lookup, player) if "{teammate}" in template else ""
         )
-        question = template.format(player=player.name, teammate=teammate_name)
+        question = template.format(
+            player=player.name, surname=player.short_name, teammate=teammate_name
+        )
         if _has_enough_games(session, lookup, question, player):
             yield ExampleQuestion(question=question, player=player)
 
@@ -65,7 +67,7 @@ def _find_teammate_name(session: Session, lookup: Lookup, player: PlayerSummary)
     for teammate in load_teammates(session, lookup.snapshot, query):
         is_notable = relevance[teammate.id] >= MIN_TEAMMATE_RELEVANCE_RATIO * relevance[player.id]
         if is_notable and teammate.position == player.position:
-            return teammate.name
+            return teammate.short_name
     return ""
 
 

@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from signal_caller.ask.meanings import Criterion, Cue, Meaning
+from signal_caller.ask.meanings import Criterion, Cue, Meaning, PositionReference
 from signal_caller.ask.parser.names import is_name
 from signal_caller.ask.parser.terms import Term, get_term, is_introduced
 from signal_caller.ask.vocabulary.cues import CONJUNCTIONS, INTRODUCERS, LOSS_VERBS
@@ -24,6 +24,10 @@ def _decide_meaning(terms: list[Term], index: int) -> Meaning:
         return Cue.UNKNOWN if _follows_introduced_name(terms, index) else Cue.WITHOUT
     if term.text == "away" and is_name(following) and following.preposition == "from":
         return Cue.ACTIVITY
+    if isinstance(term.meaning, PositionReference) and not term.prefix:
+        # "Is Goff a dome QB?"
+        is_described = isinstance(get_term(terms, index - 1).meaning, Criterion)
+        return Cue.ACTIVITY if is_described else term.meaning
     if term.meaning is Cue.DIRECTION:
         return _decide_direction(terms, index)
     if isinstance(term.meaning, Criterion) and term.meaning.needs_introducer:

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from signal_caller.ask.meanings import Criterion, Cue
 from signal_caller.ask.parser.terms import Term, get_term, merge_terms
-from signal_caller.ask.vocabulary.cues import NEGATION_LINKS
+from signal_caller.ask.vocabulary.cues import FUNCTION_WORDS
 from signal_caller.dataset.catalog.field_types import CategoricalField
 from signal_caller.dataset.catalog.fields import FIELDS
 from signal_caller.dataset.catalog.stats import STATS
@@ -25,7 +25,7 @@ def apply_negations(terms: list[Term]) -> list[Term]:
             end += 1
         criterion = get_term(terms, end).meaning
         is_linked = all(
-            NEGATION_LINKS.issuperset(term.prefix) for term in terms[start + 1 : end + 1]
+            FUNCTION_WORDS.issuperset(term.prefix) for term in terms[start + 1 : end + 1]
         )
         if (
             isinstance(criterion, Criterion)

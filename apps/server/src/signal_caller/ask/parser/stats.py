@@ -4,7 +4,7 @@ from signal_caller.ask import declines
 from signal_caller.ask.declines import DeclinedError
 from signal_caller.ask.meanings import Criterion, Cue, StatReference
 from signal_caller.ask.parser.terms import Term, get_term, is_introduced, merge_terms, quote_terms
-from signal_caller.ask.vocabulary.cues import INTRODUCERS
+from signal_caller.ask.vocabulary.cues import INTRODUCERS, TEAM_SUBJECTS
 from signal_caller.ask.vocabulary.quantities import get_stat_step, parse_threshold
 from signal_caller.ask.vocabulary.stats import POINTS
 from signal_caller.dataset.catalog.stats import POSITION_LABELS, SCORING_STAT_IDS, STATS, Stat
@@ -20,6 +20,10 @@ def merge_thresholds(terms: list[Term], subject: Term, position: Position) -> li
         if get_term(terms, index).meaning is not Cue.QUANTITY:
             continue
         start, end = _find_threshold_span(terms, index)
+        following = get_term(terms, end)
+        if not following.prefix and following.meaning is not Cue.VERSUS:
+            # The quantity may describe the next word: "on 20+ yard catches".
+            continue
         if _is_condition_on(subject, terms, start) and (
             criterion := _read_threshold(terms[start:end], position)
         ):
@@ -70,7 +74,7 @@ def _find_threshold_span(terms: list[Term], index: int) -> tuple[int, int]:
 
 def _is_condition_on(subject: Term, terms: list[Term], index: int) -> bool:
     """False for "does he get 100 yards", and for another's stat: "when the team scores 30"."""
-    if "team" in terms[index].prefix or "they" in terms[index].prefix:
+    if not TEAM_SUBJECTS.isdisjoint(terms[index].prefix):
         return False
     clause = terms[index : index + 1]
     if get_term(terms, index - 1) is subject:

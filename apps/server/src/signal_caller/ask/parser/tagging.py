@@ -58,10 +58,10 @@ def _find_phrases(words: list[str]) -> Iterator[Match]:
     text = f" {' '.join(words)} "
     for phrase in generate_possible_phrases(words):
         for match in phrase.pattern.finditer(text):
-            start, end = (text.count(" ", 0, offset) for offset in match.span())
+            start, end = text.count(" ", 0, match.start()), text.count(" ", 0, match.end(1))
             meaning = phrase.meaning
             if callable(meaning):
-                meaning = meaning(match.group().lstrip())
+                meaning = meaning(match.group(1))
             yield Match(start, end, meaning, phrase.rank)
 
 

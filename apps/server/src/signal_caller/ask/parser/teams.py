@@ -61,7 +61,8 @@ def _classify_team(term: Term, team: TeamReference, previous: Term) -> Meaning:
     preposition = term.preposition
     is_venue = preposition in VENUE_PREPOSITIONS and term.next_word not in TEAM_NOUNS
     if team.is_stadium or is_venue:
-        return team if len(team.codes) == 1 else Cue.UNKNOWN
+        venue = replace(team, is_stadium=team.is_stadium or preposition == "at")
+        return venue if len(team.codes) == 1 else Cue.UNKNOWN
     if preposition in OWN_TEAM_PREPOSITIONS:
         return Criterion("team", team.codes)
     if preposition in OPPONENT_VERBS:

@@ -5,7 +5,7 @@ from signal_caller.ask.declines import Decline, DeclinedError
 from signal_caller.ask.meanings import Cue
 from signal_caller.ask.parser.names import is_name
 from signal_caller.ask.parser.terms import Term, get_term, quote_terms
-from signal_caller.ask.vocabulary.cues import HISTORY_WORDS
+from signal_caller.ask.vocabulary.cues import FUNCTION_WORDS, HISTORY_WORDS
 from signal_caller.ask.vocabulary.unsupported import PATTERNS_BY_DECLINE
 
 _RANKS_BY_DECLINE = {decline: rank for rank, decline in enumerate(PATTERNS_BY_DECLINE)}
@@ -21,6 +21,8 @@ def check_topics(terms: list[Term]) -> None:
         if decline is declines.ADVICE and is_choice:
             raise DeclinedError(declines.SEVERAL_PLAYERS)
         raise DeclinedError(decline, words=quote_terms([topics[decline]]))
+    if _asks_about_schedule(terms):
+        raise DeclinedError(declines.SCHEDULE)
     asks_about_history = any(not HISTORY_WORDS.isdisjoint(term.prefix) for term in terms)
     if mentions_upcoming_game(terms) and not asks_about_history:
         raise DeclinedError(declines.PREDICTION)
@@ -34,6 +36,19 @@ def check_unknown_words(terms: list[Term]) -> None:
     is_missing_player = follows_without or not any(map(is_name, terms))
     decline = declines.UNKNOWN_PLAYER if is_missing_player else declines.UNKNOWN_WORDS
     raise DeclinedError(decline, words=quote_terms(unknown_terms))
+
+
+def _asks_about_schedule(terms: list[Term]) -> bool:
+    """True for "Is he playing on Monday?", but not for "Is he playing better on Monday?"."""
+    name, verb, condition = (get_term(terms, index) for index in range(3))
+    is_bare_verb = verb.text in ("play", "playing") and not verb.prefix
+    return (
+        is_name(name)
+        and name.prefix in (("is",), ("does",), ("did",), ("when", "does"))
+        and is_bare_verb
+        and FUNCTION_WORDS.issuperset(condition.prefix)
+        and sum(map(is_name, terms)) == 1
+    )
 
 
 def mentions_upcoming_game(terms: list[Term]) -> bool:

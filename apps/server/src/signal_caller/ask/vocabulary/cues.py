@@ -17,6 +17,7 @@ PATTERNS_BY_CUE = {
     Cue.AVAILABILITY: [
         f"(?:ruled |held |sits |sat |sitting |sit )?out(?: of {_LINEUP})?",
         "out (?:with|due to|because of|for|on) (?:an? )?(?:injury|ir|suspension|concussion)",
+        "(?:out|done|lost) for the season",
         f"(?:out|inactive) (?:on |for )?{_GAME_DAY}(?= , )",
         f"in {_OR} out(?: of {_LINEUP})?|on {_OR} off(?: the field)?",
         "inactives?|sidelined|injured|injury|injuries|absent|absences?|suspended|suspension",
@@ -25,7 +26,7 @@ PATTERNS_BY_CUE = {
         "on (?:the )?(?:ir|injured reserve|pup|shelf|sidelines?|bench)|ir(?: stint)?",
         "(?<=is )hurt(?! by)|(?<=was )hurt(?! by)|(?:gets|got|getting|being|been) hurt",
         "(?:when|while|plays|playing|played)(?: he)? hurt|holdout|holding out|holds out",
-        f"active|healthy|available|present|presence|(?:back )?in {_LINEUP}(?<!game)",
+        f"active|healthy|available|present|presence|(?:back )?in {_LINEUP}(?! after| following)",
         "(?:on|off) the field|out there|(?:suits?|suited|suiting) up|dress(?:es|ed)?",
         "returns?|returned|returning|(?:is|was|comes|came|coming|being) back",
         "(?<=is )in(?= , | $| vs )|(?<=not )(?:there|around)|(?<=not )in(?= , | $)",
@@ -70,7 +71,7 @@ PATTERNS_BY_CUE = {
     Cue.UPCOMING_GAME: [
         f"(?:this|next|this coming) (?:week|weekend|{_GAME_DAY})",
         "(?<!vs )(?<!or )(?<!than )(?<!and )(?<!not )sunday(?= , | $)",
-        "tonight|tomorrow|today|upcoming|next game|coming up",
+        "tonight|tomorrow|today|upcoming|next game|coming up|ahead of",
     ],
 }
 
@@ -93,12 +94,15 @@ OPPONENT_VERBS = frozenset(
     {"own", "owns", "owned", "destroy", "destroys", "torch", "torches", "dominate", "dominates"}
     | {"kill", "kills", "shred", "shreds", "crush", "crushes"}
 )
+TEAM_SUBJECTS = frozenset({"team", "offense", "they"})
 VENUE_PREPOSITIONS = frozenset({"in", "at"})
 # A team before one of these is not a venue: "in Buffalo [wins]".
 TEAM_NOUNS = frozenset(
     {"win", "wins", "victories", "loss", "losses", "games", "home", "road", "away"}
 )
-QUARTERBACK_PREPOSITIONS = frozenset({"under", "catching passes from", "catching balls from"})
+QUARTERBACK_PREPOSITIONS = frozenset(
+    {"under", "catching passes from", "catching balls from", "started by"}
+)
 # After a teammate, these make his performance the condition: "when Hurts plays [well]".
 PERFORMANCE_WORDS = frozenset(
     {"well", "good", "great", "bad", "badly", "poorly", "terrible", "like", "more", "less", "a"}
@@ -106,8 +110,8 @@ PERFORMANCE_WORDS = frozenset(
     | {"getting", "seeing", "having", "doing", "featured", "producing", "performing"}
 )
 COMPARISON_WORDS = frozenset({"compare", "comparing", "like", "as"})
-# The only words that may separate a negation from its condition: "not [in a] dome".
-NEGATION_LINKS = DETERMINERS | {"at", "in", "on", "for", "games", "when", "it", "he", "is", "any"}
+# The only words that may separate a negation or a verb from its condition: "not [in a] dome".
+FUNCTION_WORDS = DETERMINERS | {"at", "in", "on", "for", "games", "when", "it", "he", "is", "any"}
 # Words that make a question that mentions an upcoming game a question about past games.
 HISTORY_WORDS = frozenset(
     {"historically", "history", "usually", "typically", "generally", "tend", "tends", "past"}

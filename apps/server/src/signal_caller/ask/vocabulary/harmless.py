@@ -5,106 +5,112 @@ it declines the question instead of being dropped.
 """
 
 _GRAMMAR = """
-    , a an the this that these those it its he him his himself they them their i me my mine we us
-    our you your u ya yall is are was were be been being am do does did done doing has have had
-    having can could would should might must of in on at to for from by with as about into over
-    under across during throughout between among within and or but so if when whenever while where
-    whether once then there here how what why which also too either both each every all any some
-    such only just even still yet ever always though although because cuz regarding re
-    joining joined
+    , a about across all also although always am among an and any are as at be because been being
+    between both but by can could cuz did do does doing done during each either even ever every for
+    from had has have having he here him himself his how i if in into is it its joined joining just
+    me might mine must my of on once only or our over re regarding should so some still such that
+    the their them then there these they this those though throughout to too u under us was we were
+    what when whenever where whether which while why with within would ya yall yet you your
 """
 
 _PERFORMANCE = """
-    score scores scored scoring perform performs performed performing performance performances
-    performer produce produces produced producing production productive productivity output stats
-    stat statistics statistically statline numbers results fantasy ff football nfl game games
-    gamelog log logs contests outings matchup matchups situations situation spots conditions
-    scenario scenarios average averages averaged averaging avg mean means meant median total totals
-    count amount number value upside split splits breakdown comparison compare compared compares
-    comparing difference differences differ differs different differently diff gap trend trends
-    pattern history historical historically past data sample analysis evidence fare fares fared
-    faring fair get gets got gotten getting see sees saw seen seeing receive receives received earn
-    earns earned draw draws drew command commands gain gains gained posts posted make makes
-    made making take takes took give gives given go goes went going come comes become becomes look
-    looks looked looking handle handles handled deal deals hold holds stay stays keep keeps kick
-    kicks kicking team offense player guy dude runner passer scorer option asset role used league
-    leagues format dynasty redraft roster owner owners manager managers
+    amount analysis asset average averaged averages averaging avg become becomes breakdown come
+    comes command commands compare compared compares comparing comparison conditions contests count
+    data deal deals diff differ difference differences different differently differs draw draws drew
+    dude dynasty earn earned earns evidence fair fantasy fare fared fares faring ff football format
+    gain gained gains game gamelog games gap get gets getting give given gives go goes going got
+    gotten guy handle handled handles historical historically history hold holds keep keeps kick
+    kicking kicks league leagues log logs look looked looking looks made make makes making manager
+    managers matchup matchups mean means meant median nfl number numbers offense option outings
+    output owner owners passer past pattern perform performance performances performed performer
+    performing performs player posted posts produce produced produces producing production
+    productive productivity receive received receives redraft results role roster runner sample saw
+    scenario scenarios score scored scorer scores scoring see seeing seen sees situation situations
+    split splits spots stat statistically statistics statline stats stay stays take takes team took
+    total totals trend trends upside used value went
 """
 
 _CHANGE = """
-    more less fewer most much many lot lots bit better worse best worst well good bad badly great
-    poorly poor higher lower bigger smaller big huge massive major same similar equal equally
-    change changes changed changing increase increases increased decrease decreases decreased
-    improve improves improved improvement decline declines declined rise rises rose fall falls fell
-    drop dropped dropoff dip dips dipped jump jumps jumped spike spikes spiked boost boosts boosted
-    bump uptick downtick surge surges soar soars climb climbs grow grows shrink shrinks plummet
-    plummets crater craters tanks tanked skyrocket skyrockets suffer suffers suffered struggle
-    struggles struggled struggling benefit benefits benefited benefitted thrive thrives thrived
-    excel excels shine shines dominate dominates dominated dominant feast feasts feasted eat eats
-    explode explodes erupt erupts smash smashes crush crushes torch torches destroy destroys kill
-    kills own owns choke chokes fade fades disappear disappears vanish vanishes flop flops fold
-    folds crumble crumbles suck sucks sucked stink stinks regress regresses matter matters mattered
-    affected affecting impacted effect effects effective helped influence influences depend depends
-    dependent factor edge advantage upgrade downgrade elite stud monster beast machine star god king
-    merchant bust dud trash garbage awful terrible horrible mid cooked washed unplayable useless
-    unstoppable amazing insane crazy nuts solid stronger weaker successful success woes problem
-    problems issue issues loves likes hate hates prefer prefers boom booms breakout slower faster
-    deliver delivers bother bothers slows reliable dangerous lethal legendary pumpkin
+    advantage affected affecting amazing awful bad badly beast benefit benefited benefits benefitted
+    best better big bigger bit boom booms boost boosted boosts bother bothers breakout bump bust
+    change changed changes changing choke chokes climb climbs cooked crater craters crazy crumble
+    crumbles crush crushes dangerous decline declined declines decrease decreased decreases deliver
+    delivers depend dependent depends destroy destroys dip dipped dips disappear disappears dominant
+    dominate dominated dominates downgrade downtick drop dropoff dropped dud eat eats edge effect
+    effective effects elite equal equally erupt erupts excel excels explode explodes factor fade
+    fades fall falls faster feast feasted feasts fell fewer flop flops fold folds garbage god good
+    great grow grows hate hates helped higher horrible huge impacted improve improved improvement
+    improves increase increased increases influence influences insane issue issues jump jumped jumps
+    kill kills king legendary less lethal likes lot lots loves lower machine major many massive
+    matter mattered matters merchant mid monster more most much nuts own owns plummet plummets poor
+    poorly prefer prefers problem problems pumpkin regress regresses reliable rise rises rose same
+    shine shines shrink shrinks similar skyrocket skyrockets slower slows smaller smash smashes soar
+    soars solid spike spiked spikes star stink stinks stronger struggle struggled struggles
+    struggling stud success successful suck sucked sucks suffer suffered suffers surge surges tanked
+    tanks terrible thrive thrived thrives torch torches trash unplayable unstoppable upgrade uptick
+    useless vanish vanishes washed weaker well woes worse worst
 """
 
 _CONVERSATION = """
-    really actually truly honestly seriously literally basically genuinely definitely usually
-    typically generally consistently noticeably significantly meaningfully measurably slightly
-    pretty very quite way far kinda sorta kind sort exactly specifically especially roughly often
-    supposedly apparently allegedly maybe probably possibly tend tends tended seem seems seemed feel
-    feels felt like think thinks thought believe swear swears say says said saying claim claims
-    insists hear heard hearing read told tell tells telling show shows showed shown know knows
-    wonder wondering wondered curious want wanted need needs trying try check test analyze examine
-    explain find pull let lets ask asking question talk talking noticed notice remember settle
-    debate argument prove confirm verify worried worry concerned concern nervous trust expect happen
-    happens happened real true truth false fact fiction myth narrative theory hype overblown legit
-    noise signal fluke random coincidence significant thing things anything something stuff story
-    case idea thoughts reason sure right wrong correct quick please pls plz thanks thank thx ty hey
-    hi hello yo ok okay alright yes yeah lol lmao tbh imo idk btw fr ngl bro bruh man guys folks
-    people everyone everybody anyone anybody someone somebody buddy friend leaguemate brother dad
-    reddit twitter podcast experts analysts hmm um uh wait now again anyway hell heck damn wtf info
-    interested examining analyzing exploring revisiting explained closer actual honest serious
+    actual actually again allegedly alright analysts analyze analyzing anybody anyone anything
+    anyway apparently argument ask asking basically believe bro brother bruh btw buddy case check
+    claim claims closer coincidence concern concerned confirm consistently correct curious dad damn
+    debate definitely especially everybody everyone exactly examine examining expect experts explain
+    explained exploring fact false far feel feels felt fiction find fluke folks fr friend generally
+    genuinely guys happen happened happens hear heard hearing heck hell hello hey hi hmm honest
+    honestly hype idea idk imo info insists interested kind kinda know knows leaguemate legit let
+    lets like literally lmao lol man maybe meaningfully measurably myth narrative need needs nervous
+    ngl noise notice noticeably noticed now often ok okay overblown people please pls plz podcast
+    possibly pretty probably prove pull question quick quite random read real really reason reddit
+    remember revisiting right roughly said say saying says seem seemed seems serious seriously
+    settle show showed shown shows signal significant significantly slightly somebody someone
+    something sort sorta specifically story stuff supposedly sure swear swears talk talking tbh tell
+    telling tells tend tended tends test thank thanks theory thing things think thinks thought
+    thoughts thx told true truly trust truth try trying twitter ty typically uh um usually verify
+    very wait want wanted way wonder wondered wondering worried worry wrong wtf yeah yes yo
 """
 
 _COMMENTARY = """
-    absolutely totally completely entirely clearly obviously simply mostly mainly purely strictly
-    dramatically drastically substantially materially markedly notably considerably massively hugely
-    wildly sharply reliably regularly routinely traditionally notoriously famously secretly somehow
-    somewhat suddenly legitimately realistically objectively lowkey highkey super nearly
-    almost enough else nothing anymore sometimes instead overrated underrated exaggerated
-    noticeable notable meaningful measurable dramatic drastic substantial large small tiny sharp
-    typical serious weird strange odd wild interesting surprising obvious clear possible able
-    capable known famous notorious supposed reputation label knock rumor legend wisdom conventional
-    stereotype meme joke trope curse cursed jinx kryptonite phenomenon mirage illusion variance bias
-    correlation correlate correlated relationship link connection proof merit support supports
-    justified deserved valid warranted sense answer verdict opinion insight insights details detail
-    summary report review study research investigate investigating evaluate assess measure quantify
-    calculate figure figures dig digging testing checking seeing finding fetch list display chart
-    graph reading watching watch watched listening article thread video pod tweet mentioned
-    argue argues arguing insist claimed claiming convinced assume guess suspect doubt hunch
-    feeling thinking hoping hope understand learn mind care appreciate appreciated sorry cheers
-    kindly dumb stupid noob newbie fan fans friends coworker wife husband roommate
-    leaguemates mate mates commissioner commish chat group nobody life tale secret reality
-    debunking debunked mythbusting deciding debating decide considering panic panicking afraid
-    scared doomed rely relies reliant lean leans leaned feed feeds fed featured utilized use uses
-    cope copes respond responds react reacts adjust adjusts manage manages survive survives operate
-    operates function translate translates vary varies shift shifts swing swings move moves slip
-    slips slide slides sag sags dive dives nosedive nosedives collapse collapses cratered plunge
-    plunges balloon balloons inflate inflated expand expands elevate elevates lift lifts raise
-    raises lowers reduce reduces reduced cap caps hinder hinders hamper hampers harm harms cost
-    costs ruin ruins wreck wrecks hurting helping boosting killing killer torched roast roasts shred
-    shreds carve carves gash gashes owned owning eating feasting cooking thriving flourish
-    flourishes wilt wilts melt melts shrivel disappoint disappoints underperform underperforms
-    underperformed outperform outperforms overperform overperforms beneficiary falloff hit
-    startable playable viable usable relevant valuable trustworthy safe risky fine decent mediocre
-    ordinary mortal awesome incredible ridiculous brutal rough dreadful nuclear bonkers ham alpha
-    workhorse bellcow handcuff magnet liability weapon threat animal person version form level
-    quality yield yields tally tallies finish finishes
+    able absolutely adjust adjusts afaik afraid almost alpha angle animal announcers annoying answer
+    anymore anyways apologists apparent appear appears appreciate appreciated argue argues arguing
+    article assess assume awesome balloon balloons bellcow beneficiary bias bonkers boosting
+    broadcast brutal burned burnt calculate cap capable caps care carve carves certainly chart chat
+    checking cheers claimed claiming clear clearly collapse collapses commentators commish
+    commissioner completely conclude conclusion connection considerably considering conventional
+    convinced cooking cope copes correlate correlated correlation cost costs coworker cratered
+    critics curse cursed debating debunked debunking decent decide deciding deserved detail details
+    dig digging disappoint disappoints discussion display disprove dive dives doomed doubt doubters
+    dramatic dramatically drastic drastically dreadful dumb eating elevate elevates eli5 else enough
+    entirely evaluate exact exaggerated exist existed exists expand expands falloff famous famously
+    fan fans feasting featured fed feed feeds feeling fetch figure figures finding fine finish
+    finishes flourish flourishes forget forgot form frankly friends frustrated frustrating function
+    fyi gash gashes graph group guess ham hamper hampers handcuff harm harms hater haters helping
+    highkey hinder hinders hit hope hoping hugely hunch hurting husband illusion imagine imagining
+    imho incredible indicate indicates inflate inflated insight insights insist instead interesting
+    investigate investigating jinx joke justified killer killing kindly knock known kryptonite label
+    large leaguemates lean leaned leans learn legend legitimately lesson lessons level liability
+    life lift lifts link list listening literal lowers lowkey magnet mainly manage manages markedly
+    massively mate materially mates meaningful measurable measure media mediocre melt melts meme
+    mention mentioned mentions merit metric metrics mind mirage mortal mostly move moves myself
+    mythbusting nearly newbie nobody noob nosedive nosedives notable notably nothing noticeable
+    notorious notoriously nuclear objectively obvious obviously oc odd omg operate operates opinion
+    ordinary outperform outperforms overperform overperforms overrated owned owning panic panicking
+    particular particularly perhaps person personally phenomenon playable plot plunge plunges pod
+    possible proof proven proves psa pundits purely quality quantify raise raises react reacts
+    reading realistically reality recall reduce reduced reduces regularly relationship relevant
+    reliably reliant relies rely report reputation research respond responds reveal reveals review
+    ridiculous risky roast roasts roommate rostered rostering rough routinely ruin ruins rumor safe
+    sag sags scared secret secretly seemingly sense sharp sharply sheet shift shifts shred shreds
+    shrivel sick simple simply sincerely slide slides slip slips small somehow sometimes somewhat
+    sorry sound sounds specific spreadsheet startable stash stashed stereotype strictly
+    stuck study stupid substantial substantially suddenly suggest suggests summary super support
+    supports supposed surely surprising survive survives suspect swing swings table tables takeaway
+    takeaways tale tallies tally testing thinking thread threat thriving tiny tired tldr torched
+    totally traditionally translate translates trope trustworthy truther truthers tweet typical ugh
+    underperform underperformed underperforms underrated understand usable use uses utilized valid
+    valuable variance varies vary verdict version viable video visualize warranted watch watched
+    watching weapon weird wife wild wildly wilt wilts wisdom workhorse wreck wrecks yield yields
+    yourself
 """
 
 HARMLESS_WORDS = frozenset(
@@ -116,10 +122,11 @@ CONDITION_OPENERS = frozenset(
     {"when", "whenever", "while", "where", "with", "during", "under", "if"}
 )
 _LINKING_WORDS = """
-    get gets got getting see sees saw seeing receives earns draws given go goes going team offense
-    game games really very super pretty actually kicking kicks conditions fantasy compared comparing
+    actually compared comparing conditions draws earns fantasy game games get gets getting given go
+    goes going got kicking kicks offense pretty really receives saw see seeing sees super team very
 """
-CONDITION_LINKS = frozenset(f"{_GRAMMAR} {_LINKING_WORDS}".split())
+_WEATHER_LINKS = {"weather is", "weather was", "weather gets", "weather turns"}
+CONDITION_LINKS = frozenset(f"{_GRAMMAR} {_LINKING_WORDS}".split()) | _WEATHER_LINKS
 
 _WELL = "(?:(?:as|so|that|very|too|nearly as|any) )?(?:well|good|great|effective|productive|bad)"
 _POSITION = "(?:qb|rb|wr|te|receiver|(?:running )?back|tight end|kicker)"
@@ -128,6 +135,10 @@ _JUDGMENT = "(?:(?:much|way|totally|completely) )?(?:better|worse|different|good
 
 # Phrases made of words that would mean something, or be unknown, on their own.
 _IDIOMS = [
+    *sorted(_WEATHER_LINKS),
+    "inside the numbers|(?<=^ )inside|(?:what|truth|numbers|data|story|stats)(?: is)? behind",
+    "right away|too many times|long time|any chance|all the time|every time|at times",
+    "(?:runs?|rush|rushes|throws?|pass|passes) (?:better|worse|well|wild)",
     "(?:per|a|each|or) (?:game|week|contest|outing|start|g)|weekly|so far|track record",
     "stat lines?|sample size|run the numbers|deep dive|a look at|inside look|hold water",
     "lights out|night and day|hot take|bell cow|home sweet|dome sweet|long story short",
@@ -145,14 +156,14 @@ _PHRASAL_VERBS = [
     "(?:ball|balls|balled|balling|break|breaks|broke|stand|stands|turns?|shows?|pans?) out",
     "(?:go|goes|went|going|gone|step|steps|stepped|show|shows|showed|blow|blows|blew) up",
     "(?:put|puts|putting|hold|holds|held|rack|racks|stack|stacks|look|pull|ticks?|dry|dries) up",
-    "(?:carves?|tears?|lights?|eats?|ramps?|opens?|ends?|picks) up",
+    "(?:carves?|tears?|lights?|eats?|ramps?|opens?|ends?|winds?|picks) up(?! to \\d)",
     "(?:lights?|tears?) it up|backs? (?:it|that|this) up|what up|up with|pick up the slack",
     "(?:break|breaks|breaking|slow|slows|slowed|shut) down",
     "(?:go|goes|went|going|pop|pops|popped|take|takes|drop|drops|dropped|tails?) off",
     "(?:fall|falls|fell|falling) (?:off(?: a cliff)?|apart)|(?:better|worse) off",
     "turns? into|comes? alive|(?:takes?|took|taking) (?:over|a hit)|mess(?:es)? with",
     "(?:production|scoring|value|output|it|he) (?:really )?drops|(?<=share )drops",
-    "(?:hurt|helped) by|catching (?:passes|balls) from",
+    "(?:hurt|helped|started) by|catching (?:passes|balls) from",
     "(?:shares?|shared|sharing|splitting) (?:the|a) (?:field|backfield)(?= with )",
     "since(?= (?:he )?(?:joining|joined) )",
 ]

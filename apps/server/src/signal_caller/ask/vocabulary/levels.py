@@ -72,12 +72,12 @@ PATTERNS_BY_LEVEL: dict[tuple[str, LevelValue], list[str]] = {
         f"non ?{_DIVISION}{_OPPONENTS}",
     ],
     ("gameState", "trailing"): [
-        "trailing|trails?|trailed|behind(?: on the scoreboard)?|losing",
+        "trailing|trails?|trailed|behind(?: on the scoreboard)?",
         "(?:playing )?(?:catch up|catchup)|chasing (?:points|the game)|comeback mode",
         "(?:negative|trailing) (?:game ?)?scripts?|(?:a|the) deficit",
     ],
     ("gameState", "leading"): [
-        "leading|ahead(?: on the scoreboard)?|winning|(?:out )?in front",
+        "leading|ahead(?: on the scoreboard)?|(?:out )?in front",
         "(?:(?:protecting|nursing|holding) )?(?:a|the) lead",
         "(?:positive|leading) (?:game ?)?scripts?",
     ],
@@ -96,7 +96,8 @@ PATTERNS_BY_LEVEL: dict[tuple[str, LevelValue], list[str]] = {
 INTRODUCED_PATTERNS_BY_LEVEL = {
     ("outcome", "win"): ["wins?|won"],
     ("outcome", "loss"): ["loss|loses?|lost"],
-    ("gameState", "leading"): ["leads?|led"],
+    ("gameState", "leading"): ["leads?|led|winning"],
+    ("gameState", "trailing"): ["losing"],
 }
 
 GAME_STATES_BY_DIRECTION = {"up": "leading", "down": "trailing"}

@@ -27,7 +27,7 @@ TEAM_FIELD_IDS = ("opponent", "team")
 
 @dataclass(frozen=True)
 class Phrase:
-    # Matches a leading space and whole tokens.
+    # Group 1 holds whole tokens. Only the space before them is consumed, so matches can overlap.
     pattern: re.Pattern[str]
     meaning: Meaning | Callable[[str], Meaning]
     # The index of the phrase's entry in `ENTRIES`.
@@ -85,7 +85,7 @@ def _index_phrases() -> dict[str, list[Phrase]]:
     for rank, (meaning, patterns) in enumerate(ENTRIES):
         for pattern in _split_alternatives("|".join(patterns)):
             first_word = re.match(r"\w+(?=$| (?!\?))", pattern)
-            phrase = Phrase(re.compile(f" {pattern}(?= )"), meaning, rank)
+            phrase = Phrase(re.compile(f" (?=({pattern}) )"), meaning, rank)
             phrases[first_word.group() if first_word else ""].append(phrase)
     return dict(phrases)
 

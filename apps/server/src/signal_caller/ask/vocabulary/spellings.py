@@ -20,11 +20,13 @@ _VARIANTS_BY_SPELLING = {
     "%": "percent pct percentage",
     "vs": "v versus verses",
     "with": "w w/ alongside beside wth wiht",
-    "without": "w/o wo w/out wout sans",
+    "without": "w/o wo w/out wout sans whitout",
     "half": "1/2 1\N{FRACTION SLASH}2",
     "0.5": ".5",
     "degrees": "° degree deg degs",
-    "degrees f": "°f fahrenheit",
+    "degrees f": "°f",
+    "f": "fahrenheit",
+    "domes": "doems",
     "celsius": "°c centigrade",
     "yards": "yard yds yd yrds yardage yars yads yadrs",
     "tds": "td touchdown touchdowns tuddy tuddies tuddys",
@@ -92,7 +94,7 @@ TYPO_KEYWORDS = [
     *("against", "attempts", "completions", "degrees", "divisional", "fantasy", "inactive"),
     *("indoors", "injured", "interceptions", "outdoors", "passing", "primetime", "quarterback"),
     *("quarter", "receiving", "receptions", "rushing", "scrimmage", "sidelined", "temperature"),
-    *("thursday", "touchdowns", "weather", "without", "absence", "perform", "playoffs"),
+    *("thursday", "touchdowns", "weather", "without", "absence", "perform", "playoffs", "targets"),
 ]
 
 # Each group holds forms of one first name.

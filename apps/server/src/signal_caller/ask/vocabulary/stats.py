@@ -58,7 +58,7 @@ PATTERNS_BY_STAT_ID = {
     "rushTd": [f"{_RUSH}{_GAP} (?:tds|scores)", "tds (?:runs?|rushing|on the ground)"],
     "targets": [
         "targets|targeted|target(?: volume| count| totals?)?|thrown to",
-        "(?<!it )(?<!he )looks(?! like| so| bad| good| worse| better)",
+        "(?:(?<=more )|(?<=fewer )|(?<=less )|(?<=many ))looks",
     ],
     "rec": [
         "receptions?|recs?|catches|grabs|catch (?:count|totals?)",

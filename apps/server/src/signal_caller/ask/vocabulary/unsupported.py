@@ -56,6 +56,7 @@ PATTERNS_BY_DECLINE = {
         rf"{_QUALITY}(?: \d+)?(?: (?:run|rush|pass|passing|rushing))? (?:defenses?|ds?)",
         f"{_QUALITY} (?:teams?|opponents?|matchups?|competition|secondar(?:y|ies)|records?)",
         "defenses?|secondary|secondaries|strength of schedule",
+        "teams (?:over|above|under|below) [0-9.]+",
     ],
     _build_missing_data_decline("Field position is not in the dataset."): [
         r"red ?zone|rz|goal ?line|(?:and|to) goal|goal to go|inside the \d+|end ?zone|midfield",
@@ -74,6 +75,7 @@ PATTERNS_BY_DECLINE = {
         "Final scores are not in the dataset. Try wins, losses or “when trailing by 10 or more”."
     ): [
         "blowouts?|blow outs?|blown out|shootouts?|(?:high|low) scoring|1 (?:score|possession)",
+        r"\d+(?: \+)? points (?:games?|wins?|loss|losses)",
         "(?:close|tight|competitive) (?:games?|wins?|loss|losses)",
         "(?:big|huge|bad|massive|easy) (?:wins?|loss|losses|leads?|deficits?)",
         "(?:wins?|won|loses?|lost|losses) (?:by|big)",
@@ -81,7 +83,8 @@ PATTERNS_BY_DECLINE = {
     ],
     _build_missing_data_decline("We split by week, not by {words}. Try “from week 13 on”."): [
         "september|october|november|december|january|february|sept|oct|nov|dec|jan|months?",
-        "thanksgiving|christmas|halloween|black friday|holidays?|winter|birthday",
+        "thanksgiving|christmas|halloween|black friday|holidays?",
+        "winter|summer|spring|autumn|in (?:the )?fall",
         "(?:late|early|later|earlier|mid)(?: in)?(?: the)? seasons?|down the stretch",
         "(?:start|end|beginning) of (?:the )?seasons?",
     ],
@@ -106,6 +109,7 @@ PATTERNS_BY_DECLINE = {
     _build_missing_data_decline("We can’t split by what happened in the game before."): [
         f"{_AFTER}(?: team| big| bad| good| huge)? (?:wins?|loss|losses|games?|weeks?)",
         "streaks?|slumps?|he (?:is |gets )?(?:hot|cold)|hot hand",
+        "(?:go|goes|went|gone) (?:ice )?cold|(?<!it )(?<!weather )(?:gets?|stays?) hot",
     ],
     _build_missing_data_decline("Injury reports are not in the dataset, only who played."): [
         "questionable|doubtful|limited|banged up|hobbled|injury report",
@@ -116,6 +120,10 @@ PATTERNS_BY_DECLINE = {
     _build_missing_data_decline("Coaches, contracts and linemen are not in the dataset."): [
         "coach|coaches|coaching|coordinators?|oc|play ?caller|contract(?: season)?",
         "(?:offensive|o) line|oline|linem[ae]n|(?:left|right) tackle|uniforms?|jerseys?|referees?",
+    ],
+    _build_missing_data_decline("Depth charts are not in the dataset. Try “without” a teammate."): [
+        "(?:the |a )?(?:lead|leading|starting|top) (?:back|role|rb|wr|receiver|rusher)",
+        "starters?|depth chart|committee",
     ],
     Decline("Say who you mean", "Use a name in place of {words}."): [
         "(?:backup|back up|rookie|new|old|another|2nd string) (?:qbs?|rb|wr)|backups?",
