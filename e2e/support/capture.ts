@@ -35,7 +35,7 @@ async function findViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ["violations"] })
-    // This rule is about desktop keyboards. A phone's scroll views scroll by touch and screen reader.
+    // This rule is about desktop keyboards; a phone scrolls by touch or screen reader.
     .disableRules("scrollable-region-focusable")
     .exclude(COVERED_MODAL_SELECTOR)
     .analyze();
