@@ -42,6 +42,10 @@ CREDIT_CASES = {
         RUN | LOST_FUMBLE | {"fumble_recovery_1_team": "BUF", "fumbled_2_player_id": "wr"},
         {"rb": {"rush_att": 1}},
     ),
+    "own recovery that is fumbled again and lost": (
+        RUN | LOST_FUMBLE | {"fumble_recovery_1_team": "BUF", "fumble_recovery_2_team": "MIA"},
+        {"rb": {"rush_att": 1, "fumbles_lost": 1}},
+    ),
     "fumbled return": (LOST_FUMBLE | {"play_type": "kickoff", "td_player_id": "wr"}, {}),
     "return touchdown": ({"play_type": "punt", "td_player_id": "wr"}, {"wr": {"return_td": 1}}),
     "39 yards": (FIELD_GOAL | {"kick_distance": 39}, {"k": {"fg_att": 1, "fg_made_to_39": 1}}),

@@ -87,6 +87,9 @@ def _credit_conversions(plays: pd.DataFrame) -> list[pd.DataFrame]:
 def _credit_lost_fumbles(plays: pd.DataFrame) -> list[pd.DataFrame]:
     """Only sack, rushing and receiving fumbles count. A play can have two fumbles."""
     fumbles = plays[plays["fumble_lost"] == 1]
+    # The source names a player once if he recovers his own fumble and then fumbles again.
+    repeat_ids = fumbles["fumbled_1_player_id"].where(fumbles["fumble_recovery_2_team"].notna())
+    fumbles["fumbled_2_player_id"] = fumbles["fumbled_2_player_id"].fillna(repeat_ids)
     credits = []
     for number in (1, 2):
         player_column = f"fumbled_{number}_player_id"
