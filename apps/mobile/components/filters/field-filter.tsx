@@ -80,7 +80,7 @@ export function FieldFilter(props: FieldFilterProps) {
     );
   }
   return (
-    <YStack gap="$xs">
+    <YStack gap={field.kind === "categorical" ? "$xs" : 0}>
       {field.kind === "categorical" && <Text variant="bodyStrong">{field.label}</Text>}
       <FieldControl {...props} />
       <FieldHint fieldId={field.id} />

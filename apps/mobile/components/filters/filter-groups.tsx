@@ -72,11 +72,13 @@ function EliteGroup({ group, ...props }: GroupProps) {
       badge={activeCount > 0 ? { variant: "accent", label: `${activeCount} on` } : undefined}
       isInitiallyExpanded={activeCount > 0}
     >
-      {group.id === "stats" ? (
-        <StatRangeFilters fields={group.fields} {...props} />
-      ) : (
-        group.fields.map((field) => <FieldFilter key={field.id} field={field} {...props} />)
-      )}
+      <YStack gap="$xl">
+        {group.id === "stats" ? (
+          <StatRangeFilters fields={group.fields} {...props} />
+        ) : (
+          group.fields.map((field) => <FieldFilter key={field.id} field={field} {...props} />)
+        )}
+      </YStack>
     </ExpandableRow>
   );
 }

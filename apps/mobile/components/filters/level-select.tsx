@@ -9,6 +9,7 @@ import {
   SIZE,
   Skeleton,
   Text,
+  useIsCompact,
 } from "@signal-caller/ui";
 import { useState } from "react";
 
@@ -40,6 +41,7 @@ function LevelChips({
   onChange,
 }: SelectionProps & { options: LevelOption[] }) {
   const [isListOpen, setIsListOpen] = useState(false);
+  const isCompact = useIsCompact();
   const chipOptions = getChipOptions(options, values);
   const toggleLevel = (value: FieldValue) => onChange(toggleValue(values, value));
 
@@ -53,7 +55,12 @@ function LevelChips({
           <Chip
             key={String(option.value)}
             role="checkbox"
-            label={formatOption(option)}
+            label={
+              isCompact
+                ? joinDetails(option.label, option.gameCount?.toString())
+                : formatOption(option)
+            }
+            accessibleName={formatOption(option)}
             isSelected={values.includes(option.value)}
             onPress={() => toggleLevel(option.value)}
           />

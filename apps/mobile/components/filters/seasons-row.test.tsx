@@ -34,7 +34,7 @@ test("the slider narrows the range", async () => {
 test("the row says when playoffs are included", async () => {
   await openSheet();
 
-  await fireEvent(screen.getByRole("switch", { name: "Include playoffs" }), "valueChange", true);
+  await fireEvent(screen.getByLabelText("Include playoffs"), "valueChange", true);
   await pressControl("button", "Done");
 
   expect(

@@ -1,8 +1,7 @@
 import type { PlayerSummary } from "@signal-caller/api-client/schema";
-import { ListCard, ListRow, SearchIcon } from "@signal-caller/ui";
+import { IconCircle, ListCard, ListRow, SearchIcon } from "@signal-caller/ui";
 import { useState } from "react";
 
-import { IconAvatar } from "./icon-avatar";
 import { PlayerPicker } from "./player-picker";
 import { formatPlayerDetails, PlayerRow } from "./player-row";
 
@@ -26,7 +25,7 @@ export function PlayerField({ value, onChange }: PlayerFieldProps) {
           />
         ) : (
           <ListRow
-            leading={<IconAvatar icon={SearchIcon} isHighlighted />}
+            leading={<IconCircle icon={SearchIcon} variant="accent" />}
             title="Pick a player"
             onPress={openPicker}
           />

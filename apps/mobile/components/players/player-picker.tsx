@@ -81,7 +81,7 @@ function SearchResults({ searchText, onSelect }: SelectionProps & { searchText: 
             <EmptyState
               icon={SearchXIcon}
               title="No players found"
-              message="Check the spelling, or try just his last name."
+              message="Check the spelling, or try his last name."
             />
           }
         />

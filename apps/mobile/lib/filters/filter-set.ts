@@ -55,10 +55,6 @@ export function findLockedField(
   return getFilteredFields(catalog, filters).find((field) => field.isElite && !isElite);
 }
 
-export function hasPlayLevelFilter(catalog: Catalog, filters: FilterSet): boolean {
-  return getFilteredFields(catalog, filters).some((field) => field.granularity === "play");
-}
-
 /** Whether a condition on the field still applies after a change to a subject of `position`. */
 export function isTransferableField(
   catalog: Catalog,

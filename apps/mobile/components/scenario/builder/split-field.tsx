@@ -1,10 +1,9 @@
-import { GitCompareArrowsIcon, ListCard, ListRow } from "@signal-caller/ui";
+import { GitCompareArrowsIcon, IconCircle, ListCard, ListRow } from "@signal-caller/ui";
 import { useState } from "react";
 
 import { findSplitField } from "../../../lib/scenario/draft";
 import { createDefaultSplit, formatSplit } from "../../../lib/scenario/split";
 import { getFieldIcon } from "../../filters/group-icons";
-import { IconAvatar } from "../../players/icon-avatar";
 import { SplitEditor } from "./split-editor";
 import { SplitPicker, type SplitProps } from "./split-picker";
 import { Suggestions } from "./suggestions";
@@ -19,7 +18,7 @@ function EmptySplitRow({
   return (
     <>
       <ListRow
-        leading={<IconAvatar icon={GitCompareArrowsIcon} isHighlighted />}
+        leading={<IconCircle icon={GitCompareArrowsIcon} variant="accent" />}
         title="Pick a split"
         subtitle="Venue, weather, score and more"
         onPress={onPress}
@@ -46,7 +45,7 @@ export function SplitField(props: SplitProps) {
       {field ? (
         <ListCard>
           <ListRow
-            leading={<IconAvatar icon={getFieldIcon(field)} isHighlighted={false} />}
+            leading={<IconCircle icon={getFieldIcon(field)} variant="neutral" />}
             title={field.label}
             subtitle={formatSplit(field, values)}
             accessibleName={`Split: ${field.label}, ${formatSplit(field, values)}`}

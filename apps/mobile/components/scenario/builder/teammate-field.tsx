@@ -1,11 +1,10 @@
 import { useTeammates } from "@signal-caller/api-client/players";
 import type { PlayerSummary } from "@signal-caller/api-client/schema";
-import { ListCard, ListRow, UserPlusIcon } from "@signal-caller/ui";
+import { IconCircle, ListCard, ListRow, UserPlusIcon } from "@signal-caller/ui";
 import { useState } from "react";
 
 import { type GameSelection, getPlayerScope } from "../../../lib/filters/game-selection";
 import { hasGamesOnBothSides } from "../../../lib/players/teammates";
-import { IconAvatar } from "../../players/icon-avatar";
 import { formatPlayerDetails, PlayerRow } from "../../players/player-row";
 import { TeammatePicker } from "../../players/teammate-picker";
 import { Suggestions } from "./suggestions";
@@ -21,7 +20,7 @@ function EmptyTeammateRow({ subtitle, onPress }: { subtitle: string; onPress?: (
   const isEnabled = onPress !== undefined;
   return (
     <ListRow
-      leading={<IconAvatar icon={UserPlusIcon} isHighlighted={isEnabled} />}
+      leading={<IconCircle icon={UserPlusIcon} variant={isEnabled ? "accent" : "neutral"} />}
       title="Pick a teammate"
       subtitle={subtitle}
       isDisabled={!isEnabled}
