@@ -76,7 +76,9 @@ def transport(app_store, play_store):
 
 @pytest.fixture
 def verifiers(store_credentials, transport):
-    return create_store_verifiers(build_settings("unused", **store_credentials), transport)
+    return create_store_verifiers(
+        build_settings("postgresql:///unused", **store_credentials), transport
+    )
 
 
 @pytest.fixture

@@ -76,7 +76,7 @@ def test_incomplete_store_settings_are_refused(monkeypatch):
     monkeypatch.delenv("APP_STORE_KEY_ID")
 
     with pytest.raises(ValidationError, match=r"app_store\.key_id"):
-        StoreSettings(database_url="unused")
+        StoreSettings(database_url="postgresql:///unused")
 
 
 @pytest.mark.usefixtures("store_environment")
@@ -87,4 +87,4 @@ def test_unusable_key_file_is_refused_at_start_up(monkeypatch, tmp_path, transpo
     monkeypatch.setenv(name, str(tmp_path / "key"))
 
     with pytest.raises(ValueError, match=name):
-        create_store_verifiers(StoreSettings(database_url="unused"), transport)
+        create_store_verifiers(StoreSettings(database_url="postgresql:///unused"), transport)
