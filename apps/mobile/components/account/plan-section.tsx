@@ -1,9 +1,9 @@
 import type { Account } from "@signal-caller/api-client/schema";
 import {
-  Circle,
   CreditCardIcon,
   CrownIcon,
   ExternalLinkIcon,
+  IconCircle,
   ListCard,
   ListRow,
   Notice,
@@ -26,21 +26,13 @@ function PlanRow({ account }: { account: Account }) {
     <ListRow
       title="Elite"
       subtitle={describeRenewal(account)}
-      leading={
-        <Circle size={40} backgroundColor="$warning">
-          <CrownIcon color="$onWarning" />
-        </Circle>
-      }
+      leading={<IconCircle icon={CrownIcon} variant="gold" />}
     />
   ) : (
     <ListRow
       title="Free"
       subtitle={usage && describeDailyLimits(usage.freeLimits)}
-      leading={
-        <Circle size={40} backgroundColor="$raised">
-          <ZapIcon color="$muted" />
-        </Circle>
-      }
+      leading={<IconCircle icon={ZapIcon} />}
     />
   );
 }
@@ -58,7 +50,7 @@ function ManageRow({ store }: { store: Store }) {
 
   return (
     <ListRow
-      icon={CreditCardIcon}
+      leading={<IconCircle icon={CreditCardIcon} />}
       title="Manage subscription"
       subtitle={`Billed through ${storeName}`}
       trailing={<ExternalLinkIcon size={18} color="$muted" />}

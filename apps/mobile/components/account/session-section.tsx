@@ -42,7 +42,7 @@ export function SessionSection({ account }: { account: Account }) {
         isOpen={openDialog === "signOut"}
         title="Sign out?"
         message="Drafts and offline copies are removed from this phone. Your account stays as it is."
-        confirmLabel="Sign out"
+        confirmLabel="Yes, sign out"
         onConfirm={handleSignOut}
         onCancel={closeDialog}
       />

@@ -8,7 +8,7 @@ const NOTICES: Partial<Record<CheckoutStatus, ComponentProps<typeof Notice>>> = 
   purchaseFailed: {
     variant: "error",
     title: "That didn’t go through",
-    message: "Check your payment method and try again.",
+    message: "Check your connection and payment method, then try again.",
   },
   pending: {
     variant: "warning",

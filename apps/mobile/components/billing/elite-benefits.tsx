@@ -1,7 +1,7 @@
 import {
   BookmarkIcon,
-  Circle,
   FadeIn,
+  IconCircle,
   ListCard,
   ListRow,
   SlidersHorizontalIcon,
@@ -22,27 +22,23 @@ export function EliteBenefits() {
     {
       icon: SlidersHorizontalIcon,
       title: "Every filter",
-      subtitle: "Weather, opponent, stat ranges, quarter and more",
+      subtitle: "Weather, opponent and more",
     },
     {
       icon: BookmarkIcon,
       title: "Saved history",
-      subtitle: "Track results through the season, even offline",
+      subtitle: "Your results, even offline",
     },
   ];
 
   return (
     <FadeIn>
       <ListCard>
-        {benefits.map(({ icon: Icon, ...benefit }) => (
+        {benefits.map(({ icon, ...benefit }) => (
           <ListRow
             key={benefit.title}
             {...benefit}
-            leading={
-              <Circle size="$target" backgroundColor="$warningTint">
-                <Icon color="$warning" />
-              </Circle>
-            }
+            leading={<IconCircle icon={icon} variant="elite" />}
           />
         ))}
       </ListCard>

@@ -38,7 +38,7 @@ function OfferPlaceholder({ isOnline }: { isOnline: boolean }) {
     </YStack>
   ) : (
     <Text tone="muted" textAlign="center">
-      The price will show when you’re back online.
+      Go online to see the price.
     </Text>
   );
 }
@@ -51,7 +51,7 @@ export function OfferPanel({ progressLabel, onSubscribe }: OfferPanelProps) {
   if (isError && !offer && !progressLabel) {
     return (
       <>
-        <Notice variant="warning" message="We couldn’t get Elite’s price from the store." />
+        <Notice variant="warning" message="We couldn’t load Elite’s price." />
         <Button variant="secondary" label="Try again" onPress={() => void refetch()} />
       </>
     );

@@ -6,17 +6,14 @@ import {
   Screen,
   ScreenHeader,
   Text,
+  useIsShortWindow,
   XIcon,
   YStack,
 } from "@signal-caller/ui";
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { goBack } from "../../lib/navigation/go-back";
 import { OfflineBanner } from "../shell/offline-banner";
-
-/** Below this window height, the heading shrinks so that the plans show without scrolling. */
-const COMPACT_HEIGHT = 720;
 
 interface PaywallLayoutProps {
   title: string;
@@ -26,7 +23,7 @@ interface PaywallLayoutProps {
 }
 
 export function PaywallLayout({ title, subtitle, footer, children }: PaywallLayoutProps) {
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsShortWindow();
 
   return (
     <Screen
@@ -35,21 +32,23 @@ export function PaywallLayout({ title, subtitle, footer, children }: PaywallLayo
       banner={<OfflineBanner />}
       footer={footer}
     >
-      <YStack alignItems="center" gap="$sm" paddingBottom={isCompact ? 0 : "$sm"}>
-        {!isCompact && <CrownIcon size={56} color="$warning" strokeWidth={1.6} />}
-        <Heading
-          aria-level={1}
-          variant={isCompact ? "headline" : "display"}
-          maxWidth={320}
-          textAlign="center"
-        >
-          {title}
-        </Heading>
-        <Text tone="muted" textAlign="center">
-          {subtitle}
-        </Text>
+      <YStack flexGrow={1} justifyContent="center" gap="$md" paddingBottom={isCompact ? 0 : "$xl"}>
+        <YStack alignItems="center" gap="$sm" paddingBottom={isCompact ? 0 : "$sm"}>
+          {!isCompact && <CrownIcon size={56} color="$warning" strokeWidth={1.6} />}
+          <Heading
+            aria-level={1}
+            variant={isCompact ? "headline" : "display"}
+            maxWidth={320}
+            textAlign="center"
+          >
+            {title}
+          </Heading>
+          <Text tone="muted" textAlign="center">
+            {subtitle}
+          </Text>
+        </YStack>
+        {children}
       </YStack>
-      {children}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { Button, ErrorState, joinDetails, SkeletonList, Text } from "@signal-caller/ui";
+import { Button, ErrorState, SkeletonList, Text } from "@signal-caller/ui";
 import { useLocalSearchParams } from "expo-router";
 
 import { describeRenewal } from "../../lib/billing/plan-wording";
@@ -16,8 +16,14 @@ const REASON_TEXTS: Record<PaywallReason, string> = {
   upgrade: "More runs, every filter and saved results.",
   filters: "Advanced filters are part of Elite.",
   save: "Saving results is part of Elite.",
-  limit: "Out of runs for today? Elite keeps you going.",
+  limit: "Out of runs? Elite keeps you going.",
 };
+
+function describeReason(reason: PaywallReason, feature?: string | string[]): string {
+  return typeof feature === "string"
+    ? `Filtering by ${feature.toLowerCase()} is part of Elite.`
+    : REASON_TEXTS[reason];
+}
 
 function PlanDetails({ reason }: { reason: PaywallReason }) {
   const { usage, hasFailed } = useUsageStore();
@@ -37,7 +43,7 @@ function PlanDetails({ reason }: { reason: PaywallReason }) {
 }
 
 export function PaywallScreen() {
-  const params = useLocalSearchParams<{ reason?: string; feature?: string }>();
+  const params = useLocalSearchParams();
   const account = useAccount();
   const reason = PAYWALL_REASONS.find((each) => each === params.reason) ?? "upgrade";
 
@@ -53,7 +59,7 @@ export function PaywallScreen() {
       >
         <EliteBenefits />
         <Text variant="caption" tone="muted" textAlign="center">
-          {joinDetails(describeRenewal(account), "Manage it in Account")}
+          {describeRenewal(account)}
         </Text>
       </PaywallLayout>
     );
@@ -61,9 +67,7 @@ export function PaywallScreen() {
   return (
     <PaywallLayout
       title="Test every hunch, all&nbsp;season"
-      subtitle={
-        params.feature ? `${params.feature} filters are part of Elite.` : REASON_TEXTS[reason]
-      }
+      subtitle={describeReason(reason, params.feature)}
       footer={<CheckoutPanel accountId={account.id} />}
     >
       <PlanDetails reason={reason} />

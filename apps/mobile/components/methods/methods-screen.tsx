@@ -3,6 +3,7 @@ import {
   CalendarIcon,
   ChartScatterIcon,
   Collapsible,
+  formatSigned,
   GitCompareArrowsIcon,
   Heading,
   type IconComponent,
@@ -58,7 +59,7 @@ function ScoringTable() {
           {event}
         </Text>
         <Text variant="bodyStrong" isTabular>
-          {points}
+          {formatSigned(points, Number.isInteger(points) ? 0 : 1)}
         </Text>
       </XStack>
     </View>

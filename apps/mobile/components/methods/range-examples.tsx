@@ -3,12 +3,12 @@ import { formatSigned, IntervalBar, ListCard, Text, YStack } from "@signal-calle
 const EXAMPLES = [
   {
     title: "Signal",
-    explanation: "The whole range sits on one side of no change.",
+    explanation: "A 6-point gap whose whole range stays above zero.",
     interval: { estimate: 6, low: 3, high: 9, isEmphasized: true },
   },
   {
     title: "Noise",
-    explanation: "The same gap, but the range crosses no change, so luck could explain it.",
+    explanation: "The same gap, but its range crosses zero, so luck could explain it.",
     interval: { estimate: 6, low: -4, high: 16, isEmphasized: false },
   },
 ];
@@ -20,9 +20,12 @@ export function RangeExamples() {
       {EXAMPLES.map(({ title, explanation, interval }) => (
         <YStack key={title} gap="$xs" paddingVertical={14}>
           <Text variant="title">{title}</Text>
-          <Text tone="muted">{explanation}</Text>
+          <Text tone="muted" paddingBottom="$xs">
+            {explanation}
+          </Text>
           <IntervalBar
             {...interval}
+            domain={[-4, 16]}
             formatValue={formatSigned}
             summary={`Example: a gap of ${interval.estimate} with a range from ${interval.low} to ${interval.high}`}
           />
