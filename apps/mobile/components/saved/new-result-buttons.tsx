@@ -1,24 +1,23 @@
 import { Button, XStack } from "@signal-caller/ui";
 import { router } from "expo-router";
 
-const BUILDER_LINKS = [
-  { label: "New Scenario", href: "/scenario/new" },
-  { label: "New Analysis", href: "/analyze/new" },
-];
-
-export function NewResultButtons() {
+export function NewResultButtons({ isMainAction = false }: { isMainAction?: boolean }) {
   return (
     <XStack gap="$sm">
-      {BUILDER_LINKS.map(({ label, href }) => (
-        <Button
-          key={href}
-          fill
-          variant="secondary"
-          size="compact"
-          label={label}
-          onPress={() => router.navigate(href)}
-        />
-      ))}
+      <Button
+        fill
+        variant={isMainAction ? "primary" : "secondary"}
+        size="compact"
+        label="New Scenario"
+        onPress={() => router.navigate("/scenario/new")}
+      />
+      <Button
+        fill
+        variant="secondary"
+        size="compact"
+        label="New Analysis"
+        onPress={() => router.navigate("/analyze/new")}
+      />
     </XStack>
   );
 }

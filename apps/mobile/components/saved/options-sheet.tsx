@@ -27,6 +27,7 @@ function MenuStep({ onSelect }: { onSelect: (step: Step) => void }) {
       <ListRow
         icon={PencilIcon}
         title="Rename"
+        hasChevron={false}
         subtitle={isElite ? offlineHint : "Read-only on the Free plan"}
         isDisabled={!isElite || !isOnline}
         onPress={() => onSelect("rename")}
@@ -35,6 +36,7 @@ function MenuStep({ onSelect }: { onSelect: (step: Step) => void }) {
         variant="danger"
         icon={Trash2Icon}
         title="Delete"
+        hasChevron={false}
         subtitle={offlineHint}
         isDisabled={!isOnline}
         onPress={() => onSelect("delete")}

@@ -41,7 +41,11 @@ function RerunNotice({ rerun, hasNewData }: { rerun: RerunState; hasNewData: boo
   return rerun.error ? (
     <Notice variant="error" message={getErrorMessage(rerun.error)} />
   ) : (
-    <Notice variant="success" icon={SparklesIcon} message="New data is in. Updating uses 1 run." />
+    <Notice
+      variant="success"
+      icon={SparklesIcon}
+      message="New data is in. An update uses one run."
+    />
   );
 }
 
@@ -61,7 +65,7 @@ export function SavedItemActions({ item }: { item: SavedItem }) {
   };
   const optionsAction = {
     icon: EllipsisIcon,
-    label: "Options",
+    label: "More",
     onPress: () => setIsSheetOpen(true),
   };
 

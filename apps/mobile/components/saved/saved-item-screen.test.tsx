@@ -61,7 +61,7 @@ test("Edit and rerun opens the builder with the saved inputs", async () => {
 test("leaves the screen after the item is deleted", async () => {
   await openItem(buildSavedScenario());
 
-  await pressControl("button", "Options");
+  await pressControl("button", "More");
   await pressControl("button", "Delete");
   await pressControl("button", "Delete item");
 

@@ -9,9 +9,13 @@ import {
   XStack,
 } from "@signal-caller/ui";
 import { router } from "expo-router";
+import { useWindowDimensions } from "react-native";
 
 import { formatDifference, formatOutcome } from "../../lib/saved/wording";
 import { VerdictBadge } from "../results/verdict-badge";
+
+/** Below this width, at the default text size, the verdict needs the avatar's space. */
+const MIN_WIDTH_WITH_AVATAR = 350;
 
 interface SavedRowProps {
   summary: SavedSummary;
@@ -20,6 +24,7 @@ interface SavedRowProps {
 
 export function SavedRow({ summary, onOpenOptions }: SavedRowProps) {
   const { id, title, preview, hasNewData } = summary;
+  const { width, fontScale } = useWindowDimensions();
   const outcome = formatOutcome(preview);
   const difference = preview.type === "scenario" ? formatDifference(preview) : null;
 
@@ -33,7 +38,7 @@ export function SavedRow({ summary, onOpenOptions }: SavedRowProps) {
         </Text>
       )}
       {hasNewData && (
-        <Text variant="captionStrong" tone="accent">
+        <Text variant="caption" tone="muted">
           New data
         </Text>
       )}
@@ -53,11 +58,13 @@ export function SavedRow({ summary, onOpenOptions }: SavedRowProps) {
         .filter(Boolean)
         .join(", ")}
       leading={
-        <Avatar
-          name={preview.playerName ?? ""}
-          initials={preview.playerName ? undefined : preview.position}
-          color={preview.color}
-        />
+        width / fontScale >= MIN_WIDTH_WITH_AVATAR && (
+          <Avatar
+            name={preview.playerName ?? ""}
+            initials={preview.playerName ? undefined : preview.position}
+            color={preview.color}
+          />
+        )
       }
       hasChevron={false}
       action={

@@ -11,7 +11,7 @@ import { SavedList } from "./saved-list";
 
 function EmptyFooter() {
   return useIsElite() ? (
-    <NewResultButtons />
+    <NewResultButtons isMainAction />
   ) : (
     <Button
       variant="elite"

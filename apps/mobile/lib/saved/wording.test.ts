@@ -17,10 +17,10 @@ function buildItem(overrides: Partial<ScenarioResult>) {
 }
 
 test.each([
-  ["No new games. Still “Likely effect”", 4, 12],
-  ["1 more game. Still “Likely effect”, +12.0 → +9.4", 5, 9.4],
-  ["1 fewer game. Still “Likely effect”", 3, 12.01],
-])("describes a Scenario rerun as %p", (expected, gameCount, diff) => {
+  ["No new games.\nStill “Likely effect”", 4, 12],
+  ["1 more game.\nStill “Likely effect”, +12.0 → +9.4", 5, 9.4],
+  ["1 fewer game.\nStill “Likely effect”", 3, 12.01],
+])("describes a Scenario rerun as %j", (expected, gameCount, diff) => {
   const previous = buildItem({ sideB: buildSide(4), diff: 12 });
 
   expect(describeChanges(previous, buildItem({ sideB: buildSide(gameCount), diff }))).toBe(
@@ -38,5 +38,5 @@ test("counts a game once when it is on both sides", () => {
 test("says when the fit of an analysis is unchanged", () => {
   const item = buildSavedAnalysis();
 
-  expect(describeChanges(item, item)).toBe("No new games. R² still 0.06");
+  expect(describeChanges(item, item)).toBe("No new games.\nR² still 0.06");
 });

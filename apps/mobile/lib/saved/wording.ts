@@ -25,16 +25,16 @@ export function describeRetention(deletesAt: string | null): string {
     : "Read-only on the Free plan.";
 }
 
-/** Says what a rerun changed: "2 more games. Probably noise → Likely effect". */
+/** Says in two lines what a rerun changed: "2 more games. Probably noise → Likely effect". */
 export function describeChanges(previous: SavedItem, next: SavedItem): string {
   const gameCountChange = describeGameCountChange(getGameCount(next) - getGameCount(previous));
   if (previous.type === "scenario" && next.type === "scenario") {
-    return `${gameCountChange}. ${describeVerdictChange(previous.result, next.result)}`;
+    return `${gameCountChange}.\n${describeVerdictChange(previous.result, next.result)}`;
   }
   if (previous.type === "analysis" && next.type === "analysis") {
     const [previousR2, nextR2] = [previous, next].map(({ result }) => formatNumber(result.r2, 2));
     const fitChange = previousR2 === nextR2 ? `still ${nextR2}` : `${previousR2} → ${nextR2}`;
-    return `${gameCountChange}. R² ${fitChange}`;
+    return `${gameCountChange}.\nR² ${fitChange}`;
   }
   throw new Error(`previous.type "${previous.type}" differs from next.type "${next.type}"`);
 }
