@@ -3,6 +3,7 @@ type OptionalNumber = number | null | undefined;
 const MISSING_VALUE = "–";
 const MINUS_SIGN = "−";
 const MIN_DISPLAYED_P_VALUE = 0.001;
+const P_VALUE_THRESHOLDS = new Set([0.01, 0.05, 0.1]);
 
 // Constructing an Intl.NumberFormat is slow on Hermes, so there is one per precision.
 const numberFormats = new Map<number, Intl.NumberFormat>();
@@ -43,7 +44,10 @@ export function formatSigned(value: OptionalNumber, fractionDigits = 1): string 
 export function formatPValue(pValue: OptionalNumber): string {
   if (!isFiniteNumber(pValue)) return `p = ${MISSING_VALUE}`;
   if (pValue < MIN_DISPLAYED_P_VALUE) return `p < ${MIN_DISPLAYED_P_VALUE}`;
-  return `p = ${formatNumber(pValue, 3)}`;
+  const text = formatNumber(pValue, 3);
+  // "p = 0.100" would contradict a verdict that requires p < 0.1.
+  const roundsUpToThreshold = P_VALUE_THRESHOLDS.has(Number(text)) && pValue < Number(text);
+  return `p ${roundsUpToThreshold ? "<" : "="} ${text}`;
 }
 
 export function formatInterval(

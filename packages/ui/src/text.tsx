@@ -41,7 +41,6 @@ export const Text = styled(TamaguiText, {
       onBrand: { color: "$onBrand" },
       onGold: { color: "$onGold" },
       onTeam: { color: "$onTeam" },
-      onWarning: { color: "$onWarning" },
     },
     isTabular: { true: { fontVariant: ["tabular-nums"] } },
   } as const,

@@ -9,9 +9,9 @@ import { IntervalBand } from "./interval-band";
 import { separateLabels } from "./label-layout";
 
 const ZERO_LABEL = "No change";
-const REGULAR = { height: 30, thickness: 12, inset: 34 };
-const MINI = { width: 96, height: 28, thickness: 7, inset: 5 };
-const TRACK_THICKNESS = 4;
+const REGULAR = { height: 30, inset: 34, trackThickness: 4, bandThickness: 12, dotRadius: 7.5 };
+const MINI = { height: 26, inset: 4, trackThickness: 2, bandThickness: 9, dotRadius: 3 };
+const MINI_WIDTH = 96;
 
 interface Interval {
   estimate: number;
@@ -23,8 +23,8 @@ interface Interval {
 
 interface IntervalMarksProps extends Interval {
   scale: (value: number) => number;
-  height: number;
-  thickness: number;
+  width: number;
+  dimensions: typeof REGULAR;
 }
 
 function IntervalMarks({
@@ -33,14 +33,21 @@ function IntervalMarks({
   high,
   isEmphasized,
   scale,
-  height,
-  thickness,
+  width,
+  dimensions: { height, trackThickness, bandThickness, dotRadius },
 }: IntervalMarksProps) {
   const colors = useColors();
   const color = isEmphasized ? colors.accent : colors.muted;
   const y = height / 2;
   return (
     <>
+      <Rect
+        y={y - trackThickness / 2}
+        width={width}
+        height={trackThickness}
+        rx={trackThickness / 2}
+        fill={colors.border}
+      />
       <Line
         x1={scale(0)}
         x2={scale(0)}
@@ -53,10 +60,10 @@ function IntervalMarks({
         left={scale(low)}
         right={scale(high)}
         y={y}
-        thickness={thickness}
+        thickness={bandThickness}
         color={color}
       />
-      <Circle cx={scale(estimate)} cy={y} r={thickness / 2 + 1.5} fill={color} />
+      <Circle cx={scale(estimate)} cy={y} r={dotRadius} fill={color} />
     </>
   );
 }
@@ -74,9 +81,8 @@ function IntervalCanvas({
   domain = [0, 0],
   ...interval
 }: Omit<IntervalBarProps, "summary"> & { width: number }) {
-  const colors = useColors();
   const { estimate, low, high } = interval;
-  const { height, thickness, inset } = REGULAR;
+  const { height, inset } = REGULAR;
   const values = [0, low, estimate, high, ...domain];
   const scale = scaleLinear([Math.min(...values), Math.max(...values)], [inset, width - inset]);
   const [lowText, highText] = [formatValue(low), formatValue(high)];
@@ -88,14 +94,7 @@ function IntervalCanvas({
   return (
     <View style={{ paddingVertical: LABEL_HEIGHT }}>
       <Svg width={width} height={height}>
-        <Rect
-          y={(height - TRACK_THICKNESS) / 2}
-          width={width}
-          height={TRACK_THICKNESS}
-          rx={TRACK_THICKNESS / 2}
-          fill={colors.border}
-        />
-        <IntervalMarks {...interval} scale={scale} height={height} thickness={thickness} />
+        <IntervalMarks {...interval} scale={scale} width={width} dimensions={REGULAR} />
       </Svg>
       <ChartLabel text={ZERO_LABEL} x={scale(0)} top={0} />
       <ChartLabel text={lowText} x={lowX} top={LABEL_HEIGHT + height} />
@@ -121,14 +120,14 @@ interface MiniIntervalBarProps extends Interval {
 
 /** An unlabelled interval with zero at its center, for a table row. */
 export function MiniIntervalBar({ summary, extent, ...interval }: MiniIntervalBarProps) {
-  const { width, height, thickness, inset } = MINI;
+  const { height, inset } = MINI;
   const limit =
     extent ?? Math.max(...[interval.estimate, interval.low, interval.high].map(Math.abs));
-  const scale = scaleLinear([-limit, limit], [inset, width - inset]).clamp(true);
+  const scale = scaleLinear([-limit, limit], [inset, MINI_WIDTH - inset]).clamp(true);
   return (
     <View accessible role="img" aria-label={summary}>
-      <Svg width={width} height={height}>
-        <IntervalMarks {...interval} scale={scale} height={height} thickness={thickness} />
+      <Svg width={MINI_WIDTH} height={height}>
+        <IntervalMarks {...interval} scale={scale} width={MINI_WIDTH} dimensions={MINI} />
       </Svg>
     </View>
   );

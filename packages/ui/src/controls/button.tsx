@@ -25,7 +25,7 @@ const SIZES = {
 // Buttons in a row share its free space, so that a long label does not wrap beside a short one.
 const FILL_STYLE = { flexGrow: 1, flexShrink: 1, minWidth: "34%" } as const;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;

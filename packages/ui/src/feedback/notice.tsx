@@ -15,7 +15,7 @@ const VARIANTS = {
   error: { card: "error", icon: CircleAlertIcon, iconColor: "$error", role: "alert" },
 } as const;
 
-export interface NoticeProps {
+interface NoticeProps {
   variant?: keyof typeof VARIANTS;
   title?: string;
   message: string;

@@ -7,7 +7,7 @@ import { KeyboardFrame } from "./keyboard-frame";
 import { ScrollArea } from "./scroll-area";
 import type { RefreshProps } from "./use-refresh-control";
 
-export interface ScreenProps extends RefreshProps {
+interface ScreenProps extends RefreshProps {
   header?: ReactNode;
   banner?: ReactNode;
   footer?: ReactNode;

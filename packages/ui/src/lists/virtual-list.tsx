@@ -8,7 +8,7 @@ import { type RefreshProps, useRefreshControl } from "../layout/use-refresh-cont
 import { SPACE } from "../theme/sizes";
 import { ListCardItem } from "./list-card";
 
-export interface ListSection<Item> {
+interface ListSection<Item> {
   title?: string;
   data: readonly Item[];
 }
