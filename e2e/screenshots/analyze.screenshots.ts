@@ -92,15 +92,7 @@ test("streaming and receipt", async ({ page, api, capture }) => {
 });
 
 test("receipt variants", async ({ page, capture }) => {
-  await buildAnalysis(
-    page,
-    "Week",
-    "Targets",
-    "Catches",
-    "Receiving yards",
-    "Receiving TDs",
-    "Half-PPR points",
-  );
+  await buildAnalysis(page, "Week", "Targets", "Standard points", "Half-PPR points");
   await chooseOption(page, "Lasso");
   await page.getByRole("textbox", { name: "Strength (λ)" }).fill("0.5");
   await runAnalysis(page);

@@ -1,4 +1,11 @@
-import { Button, formatSpan, joinDetails, PencilIcon, YStack } from "@signal-caller/ui";
+import {
+  Button,
+  formatSpan,
+  joinDetails,
+  PencilIcon,
+  useIsCompact,
+  YStack,
+} from "@signal-caller/ui";
 import { Redirect, router } from "expo-router";
 import { useState } from "react";
 
@@ -16,11 +23,12 @@ const INITIAL_VIEW_STATE = { section: DIAGNOSTICS_SECTION_ID, scrollY: 0 };
 
 /** Returns to the builder, whose draft still holds the request. */
 function EditButton({ variant }: { variant: "primary" | "secondary" }) {
+  const isCompact = useIsCompact();
   return (
     <Button
       fill
       variant={variant}
-      icon={PencilIcon}
+      icon={isCompact ? undefined : PencilIcon}
       label="Edit and rerun"
       onPress={() => router.dismissTo("/analyze/new")}
     />

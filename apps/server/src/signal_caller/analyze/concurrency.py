@@ -1,5 +1,6 @@
 """Bounds the CPU and memory that analyses take in one process, so other requests keep answering."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -18,8 +19,11 @@ PLAYER_SEMAPHORE = anyio.Semaphore(2)
 
 
 @asynccontextmanager
-async def limit_blas_threads(_: FastAPI) -> AsyncIterator[None]:
-    """By default one fit occupies every core, and is no faster on matrices this narrow."""
+async def configure_process(_: FastAPI) -> AsyncIterator[None]:
+    # Loading many rows triggers full collections, which would rescan every imported library while
+    # holding the GIL.
+    gc.freeze()
+    # By default one fit occupies every core with BLAS threads.
     with threadpool_limits(limits=1):
         yield
 

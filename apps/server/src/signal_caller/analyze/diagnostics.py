@@ -22,7 +22,7 @@ def list_diagnostics(
     question: AnalysisQuestion, design: Design, regression: Regression
 ) -> list[Diagnostic]:
     findings = [
-        *_check_formula(question),
+        *_check_formula(question, design),
         *_check_residuals(regression),
         *_check_vifs(design),
         *_check_penalty(question, design, regression),
@@ -37,13 +37,14 @@ def list_diagnostics(
     ]
 
 
-def _check_formula(question: AnalysisQuestion) -> Findings:
+def _check_formula(question: AnalysisQuestion, design: Design) -> Findings:
     response = lowercase_label(question.response.label)
     parts: list[str] = []
     others: list[str] = []
     for item in question.formula_predictors:
-        is_part = item.field.id in question.response.components
-        (parts if is_part else others).append(lowercase_label(item.field.label))
+        if any(term.predictor is item for term in design.terms):
+            is_part = item.field.id in question.response.components
+            (parts if is_part else others).append(lowercase_label(item.field.label))
     conclusion = "so that link is built in."
     if parts:
         message = f"The formula for {response} includes {join_names(parts)}, {conclusion}"

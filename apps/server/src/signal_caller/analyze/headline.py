@@ -62,7 +62,8 @@ def _choose_leading_term(question: AnalysisQuestion, estimates: Estimates) -> Te
     terms = [term for term in terms if term.power > 1 or term.predictor not in curved]
 
     def get_rank(term: Term) -> tuple[bool, float]:
-        is_expected = term.predictor in question.formula_predictors or is_overtime(term)
+        has_uneven_rows = is_overtime(term) or term.predictor.field.id == "down"
+        is_expected = has_uneven_rows or term.predictor in question.formula_predictors
         return not is_expected, abs(estimates[term].standardized_beta)
 
     return max(terms, key=get_rank, default=None)

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Request
 from sse_starlette import EventSourceResponse
 
-from signal_caller.analyze.concurrency import limit_blas_threads
+from signal_caller.analyze.concurrency import configure_process
 from signal_caller.analyze.question import resolve_question
 from signal_caller.analyze.schemas import AnalysisEvents, AnalysisSpec
 from signal_caller.analyze.service import FitAnalysis, fit_analysis
@@ -20,7 +20,7 @@ JSON_ERROR = {
     "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}}
 }
 
-router = APIRouter(prefix="/analyze", tags=["analyze"], lifespan=limit_blas_threads)
+router = APIRouter(prefix="/analyze", tags=["analyze"], lifespan=configure_process)
 
 
 async def get_fit_function() -> FitAnalysis:

@@ -51,12 +51,8 @@ def load_sample(session: Session, question: AnalysisQuestion) -> AnalysisSample:
     observations = load_observations(session, query)
 
     value_columns = [question.response.id, *(item.field.id for item in question.predictors)]
-    rows = pd.DataFrame(
-        {
-            name: [row[name] for row in observations.rows]
-            for name in ["player_id", "game_id", "has_overtime", *value_columns]
-        }
-    )
+    column_names = ["player_id", "game_id", "has_overtime", *value_columns]
+    rows = pd.DataFrame(observations.rows, columns=column_names)
     rows["player_game_index"] = rows.groupby(["player_id", "game_id"], sort=False).ngroup()
     if "quarter" in rows:
         rows = rows[rows["quarter"].ne(OVERTIME_QUARTER) | rows["has_overtime"].astype(bool)]

@@ -1,6 +1,5 @@
 """The labels and notes of an analysis receipt."""
 
-import re
 from collections.abc import Sequence
 
 from signal_caller.analyze.design import Design, LevelTerm, NumericTerm, Term
@@ -15,15 +14,8 @@ MAX_TITLE_PREDICTOR_COUNT = 2
 MAX_TITLE_LENGTH = 80
 REGULARIZATION_LABELS = {"lasso": "Lasso", "ridge": "Ridge", "elasticnet": "Elastic Net"}
 SUPERSCRIPTS = {1: "", 2: "²", 3: "³", 4: "⁴"}
-# One unit of a numeric field, where its label does not name it.
-UNITS_BY_FIELD_ID = {
-    "tempF": "°F",
-    "windMph": "mph",
-    "scoreMargin": "point",
-    "yardsToGo": "yard",
-    "week": "week later",
-    "season": "season later",
-}
+# Completes "per ...". The label of any other numeric field is its own unit.
+UNITS_BY_FIELD_ID = {"tempF": "°F", "windMph": "mph", "scoreMargin": "point"}
 
 
 def join_names(names: Sequence[str], max_count: int = MAX_LISTED_NAME_COUNT) -> str:
@@ -94,10 +86,6 @@ def format_method_note(question: AnalysisQuestion, design: Design) -> str:
 
 
 def _format_unit(term: NumericTerm) -> str:
-    field = term.predictor.field
-    if field.id not in STATS:
-        return UNITS_BY_FIELD_ID.get(field.id, lowercase_label(field.label))
-    stat = STATS[field.id]
-    plural = stat.unit.split()[-1]
-    singular = re.sub(r"(?<=ch)es$|s$", "", re.sub(r"ies$", "y", plural))
-    return "percentage point" if stat.is_percentage else f"extra {singular}"
+    field_id = term.predictor.field.id
+    is_percentage = field_id in STATS and STATS[field_id].is_percentage
+    return "percentage point" if is_percentage else UNITS_BY_FIELD_ID.get(field_id, "+1")
