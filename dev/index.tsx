@@ -1,10 +1,12 @@
 import { createApp } from "@signal-caller/mobile/create-app";
 import { registerRootComponent } from "expo";
+import { Platform } from "react-native";
 
 import { FakeStoreSheet } from "./fake-store-sheet";
 import { fakeBilling } from "./fakeBilling";
-import { platformAdapters } from "./platform-adapters";
+import { createBrowserAdapters, createPhoneAdapters } from "./platform-adapters";
 
+const platformAdapters = Platform.OS === "web" ? createBrowserAdapters() : createPhoneAdapters();
 const App = createApp({ ...platformAdapters, billing: fakeBilling });
 
 function DevApp() {

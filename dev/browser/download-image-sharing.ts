@@ -1,5 +1,4 @@
 import type { ImageSharing } from "@signal-caller/mobile/lib/adapters/adapters";
-import renderToCanvas from "html2canvas-pro";
 
 const PIXEL_RATIO = 3;
 
@@ -9,6 +8,8 @@ export const downloadImageSharing: ImageSharing = {
     if (!(view instanceof HTMLElement)) {
       throw new TypeError("view must be a mounted react-native-web View");
     }
+    // The dev entry also runs on phones, which must not evaluate this DOM library.
+    const { default: renderToCanvas } = await import("html2canvas-pro");
     const canvas = await renderToCanvas(view, { scale: PIXEL_RATIO, logging: false });
     const link = document.createElement("a");
     link.download = "signal-caller.png";
