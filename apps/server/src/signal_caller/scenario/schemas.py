@@ -93,7 +93,7 @@ class ScenarioResult(Schema):
     stat_label: str = Field(examples=["PPR points"])
     unit_label: str = Field(examples=["per game", "per 10 team plays"])
     is_rate: bool = Field(description="Whether values are per 10 team plays.")
-    decimal_places: int = Field(description="The precision that the headline uses.")
+    decimal_places: int = Field(ge=0, le=6, description="The precision that the headline uses.")
     caveats: list[str]
     related_stats: list[RelatedStat]
     filter_labels: list[str]
