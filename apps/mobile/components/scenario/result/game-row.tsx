@@ -18,30 +18,30 @@ interface GameRowProps {
 export function GameRow({ game, decimalPlaces, valueTone = "default" }: GameRowProps) {
   return (
     <View accessible>
-      <XStack alignItems="center" gap="$md" paddingVertical={10}>
-        <YStack flex={1}>
-          <Text variant="bodyStrong">
+      <YStack paddingVertical={10}>
+        <XStack alignItems="baseline" gap="$md">
+          <Text variant="bodyStrong" flex={1}>
             {game.matchup}{" "}
             <Text variant="caption" tone="muted">
               {game.weekLabel}
             </Text>
           </Text>
-          <Text variant="caption" tone="muted">
-            {game.statLine}
+          <Text variant="value" tone={valueTone}>
+            {formatNumber(game.value, decimalPlaces)}
           </Text>
-          {game.lowSnapNote !== null && (
-            <XStack alignItems="center" gap={6} paddingTop="$xxs">
-              <TriangleAlertIcon size={13} color="$warning" />
-              <Text variant="caption" tone="warning">
-                {game.lowSnapNote}
-              </Text>
-            </XStack>
-          )}
-        </YStack>
-        <Text variant="value" tone={valueTone}>
-          {formatNumber(game.value, decimalPlaces)}
+        </XStack>
+        <Text variant="caption" tone="muted">
+          {game.statLine}
         </Text>
-      </XStack>
+        {game.lowSnapNote !== null && (
+          <XStack alignItems="center" gap={6} paddingTop="$xxs">
+            <TriangleAlertIcon size={13} color="$warning" />
+            <Text variant="caption" tone="warning">
+              {game.lowSnapNote}
+            </Text>
+          </XStack>
+        )}
+      </YStack>
     </View>
   );
 }
