@@ -15,15 +15,15 @@ def compute_fingerprint(season_input: SeasonInput, source_player_ids: list[str])
     mapping and coverage of `source_player_ids`: every import refreshes names and positions.
     """
     players = season_input.players
-    is_referenced = players.index.isin(source_player_ids) | players["pfr_id"].isin(
-        source_player_ids
-    )
-    identities = players[["pfr_id"]].assign(is_covered=players["position"].notna())[is_referenced]
+    # `isin` with a long list is several times faster on Python strings than on Arrow strings.
+    ids = players["pfr_id"].reset_index().astype(object)
+    is_referenced = ids.isin(source_player_ids).any(axis="columns")
+    identities = ids.assign(is_covered=players["position"].notna().to_numpy())[is_referenced]
 
     digest = hashlib.sha256(_hash_import_rules())
     digest.update(season_input.files_digest)
     digest.update(season_input.schedule.to_csv(index=False).encode())
-    digest.update(identities.to_csv().encode())
+    digest.update(identities.to_csv(index=False).encode())
     return digest.hexdigest()
 
 

@@ -6,7 +6,7 @@ from contextlib import contextmanager
 from rich.console import Console
 from rich.progress import BarColumn, MofNCompleteColumn, Progress, TimeElapsedColumn
 
-from signal_caller.importer.files import SeasonFiles
+from signal_caller.importer.season import SeasonInput
 from signal_caller.importer.service import ProgressTracker
 
 
@@ -24,11 +24,11 @@ def show_progress() -> Iterator[ProgressTracker]:
             if not console.is_terminal:
                 console.out(f"[{index + 1}/{step_count}] {description}")
 
-        def track_seasons(seasons: Sequence[SeasonFiles]) -> Iterator[SeasonFiles]:
+        def track_seasons(seasons: Sequence[SeasonInput]) -> Iterator[SeasonInput]:
             step_count = len(seasons) + 1
-            for index, files in enumerate(seasons):
-                start_step(f"Season {files.season}", index, step_count)
-                yield files
+            for index, season_input in enumerate(seasons):
+                start_step(f"Season {season_input.files.season}", index, step_count)
+                yield season_input
             start_step("Updating players", len(seasons), step_count)
 
         yield track_seasons

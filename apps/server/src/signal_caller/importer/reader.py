@@ -112,7 +112,9 @@ def _translate_read_errors(path: Path) -> Iterator[None]:
 
 
 def _parse_column(path: Path, values: pd.Series, column_type: ColumnType) -> pd.Series:
-    parsed = column_type.parse(values)
+    # A column has few distinct values, so each is parsed once.
+    codes, distinct_values = pd.factorize(values, use_na_sentinel=False)
+    parsed = column_type.parse(pd.Series(distinct_values)).take(codes).set_axis(values.index)
     is_valid = parsed.notna() | (values.isna() & column_type.is_nullable)
     check_values(path, values, is_valid, column_type.description)
     return parsed

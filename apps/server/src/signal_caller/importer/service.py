@@ -1,6 +1,8 @@
-"""Imports a directory of nflverse files in one transaction, one season in memory at a time."""
+"""Imports a directory of nflverse files in one transaction, with at most two seasons in memory."""
 
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Callable, Generator, Iterable, Iterator, Sequence
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing
 from pathlib import Path
 
 import pandas as pd
@@ -20,7 +22,7 @@ from signal_caller.importer.venues import repair_venues
 
 IMPORT_LOCK_KEY = int.from_bytes(b"dataset")
 
-ProgressTracker = Callable[[Sequence[SeasonFiles]], Iterable[SeasonFiles]]
+ProgressTracker = Callable[[Sequence[SeasonInput]], Iterable[SeasonInput]]
 
 
 def import_dataset(
@@ -41,16 +43,16 @@ def import_dataset(
         _acquire_import_lock(session)
         schedule = repair_venues(read_schedule(files.schedule))
         players = read_players(files.players)
-        season_reports = []
-        for season_files in track_progress(files.seasons):
-            season_input = SeasonInput(
+        inputs = [
+            SeasonInput(
                 files=season_files,
                 files_digest=hash_files(season_files.paths),
                 schedule=schedule[schedule["season"] == season_files.season],
                 players=players,
             )
-            season_reports.append(_import_season(session, season_input, allow_removal))
-
+            for season_files in files.seasons
+        ]
+        season_reports = list(_import_seasons(session, inputs, allow_removal, track_progress))
         report = _finish_import(session, players, season_reports, is_dry_run)
         if not is_dry_run:
             session.commit()
@@ -63,15 +65,40 @@ def _acquire_import_lock(session: Session) -> None:
         raise ImportInProgressError("another import is running on this database")
 
 
+def _import_seasons(
+    session: Session,
+    inputs: list[SeasonInput],
+    allow_removal: bool,
+    track_progress: ProgressTracker,
+) -> Iterator[SeasonReport]:
+    changed_inputs = []
+    for item in inputs:
+        stored = session.get(ImportedSeason, item.files.season)
+        if stored and stored.fingerprint == compute_fingerprint(item, stored.source_player_ids):
+            yield SeasonReport(stored.season, is_unchanged=True, waiting_games=stored.waiting_games)
+        else:
+            changed_inputs.append(item)
+
+    with closing(_prefetch_season_rows(changed_inputs)) as season_rows:
+        for item, rows in zip(track_progress(changed_inputs), season_rows, strict=True):
+            yield _import_season(session, item, rows, allow_removal)
+
+
+def _prefetch_season_rows(inputs: list[SeasonInput]) -> Generator[SeasonRows, None, None]:
+    """Build the next season on a thread while the caller waits for PostgreSQL to store this one."""
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        futures = (executor.submit(build_season_rows, item) for item in inputs)
+        future = next(futures, None)
+        while future is not None:
+            rows = future.result()
+            future = next(futures, None)
+            yield rows
+
+
 def _import_season(
-    session: Session, season_input: SeasonInput, allow_removal: bool
+    session: Session, season_input: SeasonInput, rows: SeasonRows, allow_removal: bool
 ) -> SeasonReport:
     season = season_input.files.season
-    stored = session.get(ImportedSeason, season)
-    if stored and stored.fingerprint == compute_fingerprint(season_input, stored.source_player_ids):
-        return SeasonReport(season, is_unchanged=True, waiting_games=stored.waiting_games)
-
-    rows = build_season_rows(season_input)
     removals = storage.describe_removals(session, season, rows.tables[Game])
     if removals and not allow_removal:
         raise RemovalRefusedError(_describe_refusal(season_input.files, rows, removals))
