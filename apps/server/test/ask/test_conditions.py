@@ -32,6 +32,9 @@ SYNONYMS = [
     ("in cold vs warm weather", "tempF", [None, 40]),
     ("when the weather turns cold", "tempF", [None, 40]),
     ("when it's windy", "windMph", [15, None]),
+    ("in losing games", "outcome", "loss"),
+    ("as the away team", "location", "away"),
+    ("by surface", "surface", "turf"),
     ("in short yardage", "yardsToGo", [None, 3]),
 ]
 
@@ -53,6 +56,9 @@ THRESHOLDS = [
     ("with at least 20 carries", "rushAtt", [20, None]),
     ("when he gets more than 20 carries", "rushAtt", [21, None]),
     ("when he rushes for 100 yards", "rushYds", [100, None]),
+    ("when it's warmer than freezing", "tempF", [33, None]),
+    ("with 20+ carries vs under 20 carries", "rushAtt", [20, None]),
+    ("when he logs 20+ carries", "rushAtt", [20, None]),
     ("when snap share is over 60%", "snapShare", [60.01, None]),
 ]
 
@@ -62,6 +68,7 @@ NEGATIONS = [
     ("in non-division games", "divisionGame", False),
     ("outside of prime time", "primeTime", False),
     ("when it isn't raining", "precip", False),
+    ("in all games but division games", "divisionGame", False),
     ("with no wind", "windMph", [None, 14]),
     ("doesn't play well outdoors", "roof", "outdoor"),
     ("can't play in the cold", "tempF", [None, 40]),
@@ -100,6 +107,8 @@ def test_single_condition_is_the_split(condition, field_id, value):
         ("on Sunday night", "primeTime", {"dayOfWeek": ["Sunday"]}),
         ("Thursday vs Sunday", "dayOfWeek", {"dayOfWeek": ["Thursday", "Sunday"]}),
         ("on 3rd and long", "down", {"yardsToGo": [7, None]}),
+        ("when hosting Dallas", "location", {"opponent": ["DAL"]}),
+        ("in home games when trailing", "location", {"gameState": ["trailing"]}),
         ("at Lambeau", "opponent", {"location": ["away"]}),
         ("with the Giants at home since 2022", "location", {"team": ["NYG"]}),
         ("at home without AJ Brown", None, {"location": ["home"]}),

@@ -27,6 +27,7 @@ from test.ask.league import ask_question, parse_spec
         ("Goff without Trent Williams", "kicker for “Trent Williams”"),
         ("Chase when Higgins starts", "starts for quarterbacks"),
         ("Chase with the Jets", "Not one of his teams"),
+        ("Barkley at home with the Giants in 2025", "with that team in 2025"),
         ("Chase vs the Bengals", "his own team"),
         ("Chase vs New York", "Two teams play in “New York”"),
         ("points in domes", "Name a player"),

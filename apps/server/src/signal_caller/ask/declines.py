@@ -46,6 +46,10 @@ UNKNOWN_WORDS = Decline(
 )
 
 NO_PLAYER = Decline("Name a player", HOW_TO_ASK)
+TEAM_QUESTION = Decline("We cover players, not teams", HOW_TO_ASK)
+ONLY_ABSENT_PLAYER = Decline(
+    "Whose numbers do you want?", "Name the player whose games without {words} we should look at."
+)
 UNKNOWN_PLAYER = Decline(
     "We couldn’t find that player",
     "We found no NFL quarterback, running back, receiver, tight end or kicker for {words}.",
@@ -68,6 +72,9 @@ NOT_HIS_TEAM = Decline(
     "Not one of his teams",
     "We have no games of {player} with {words}. For an opponent, say “against”.",
 )
+TEAM_NOT_IN_SEASONS = Decline(
+    "No games in that span", "We have no games of {player} with that team in {seasons}."
+)
 OWN_TEAM_AS_OPPONENT = Decline("That’s his own team", "{player} has never played against them.")
 
 SEVERAL_STATS = Decline("One stat at a time", "That’s more than one stat: {words}. Pick one.")
@@ -79,6 +86,10 @@ GAME_ONLY_STAT = Decline(
 )
 SPLIT_BY_OWN_STAT = Decline(
     "That compares a stat with itself", "Split his games by something other than {stat}."
+)
+PLAY_CONDITION_ON_GAMES = Decline(
+    "That describes plays, not games",
+    "We can compare his plays by quarter, down or score, but we can’t pick games by {words}.",
 )
 KICKER_PLAY_SPLIT = Decline(
     "Not available for kickers", "Kickers can’t be split by quarter, down or score."

@@ -31,7 +31,7 @@ class Cue(Enum):
     DIRECTION = auto()
     UPCOMING_GAME = auto()
     INCLUDE_PLAYOFFS = auto()
-    HARMLESS = auto()
+    STOP_WORD = auto()
     UNKNOWN = auto()
 
 
@@ -50,7 +50,7 @@ class Criterion:
     is_incidental: bool = False
     is_negated: bool = False
     # A second criterion in the same phrase: "3rd and long".
-    companion: "Criterion | None" = None
+    conjunct: "Criterion | None" = None
 
 
 @dataclass(frozen=True)

@@ -3,7 +3,7 @@
 from signal_caller.ask import declines
 from signal_caller.ask.declines import DeclinedError
 from signal_caller.ask.lookup import Lookup
-from signal_caller.ask.parser.pipeline import parse_terms, read_terms
+from signal_caller.ask.parser.pipeline import extract_terms, parse_terms
 from signal_caller.ask.parser.terms import Term
 from signal_caller.ask.schemas import AskRequest, ParseReply
 from signal_caller.ask.suggestions import suggest_questions
@@ -15,7 +15,7 @@ from signal_caller.scenario.schemas import ScenarioSpec
 def answer_question(request: AskRequest, lookup: Lookup) -> ParseReply:
     terms: list[Term] = []
     try:
-        terms = read_terms(request.question, lookup)
+        terms = extract_terms(request.question, lookup)
         question = _validate_spec(parse_terms(terms, request.player_ids, lookup), lookup)
     except DeclinedError as error:
         return ParseReply(

@@ -32,7 +32,7 @@ def is_exhaustive(first: Criterion, second: Criterion) -> bool:
 
 
 def can_contrast(first: Criterion, second: Criterion) -> bool:
-    if any(item.companion and not item.companion.is_incidental for item in (first, second)):
+    if any(item.conjunct and not item.conjunct.is_incidental for item in (first, second)):
         return False
     has_distinct_levels = bool(first.levels) and set(first.levels).isdisjoint(second.levels)
     return has_distinct_levels or is_exhaustive(first, second)

@@ -1,5 +1,6 @@
 """Combines a question's criteria into one split and its filters."""
 
+import re
 from dataclasses import dataclass, replace
 
 from signal_caller.ask import declines
@@ -12,6 +13,7 @@ from signal_caller.ask.parser.combination import (
     merge_criteria,
 )
 from signal_caller.ask.parser.terms import Term, get_term, quote_terms
+from signal_caller.ask.vocabulary.cues import FIELD_IDS_BY_REMAINDER_PATTERN
 from signal_caller.dataset.catalog.fields import FIELDS
 
 IGNORED_CUES = (Cue.ACTIVITY, Cue.UPCOMING_GAME, Cue.INCLUDE_PLAYOFFS)
@@ -40,7 +42,7 @@ def build_comparison(terms: list[Term], *, has_teammate: bool) -> Comparison:
     """Consume every remaining term. The split is the contrasted condition, or else the first."""
     terms = [term for term in terms if term.meaning not in IGNORED_CUES]
     _check_all_understood(terms)
-    conditions = _group_by_field(_expand_companions(terms))
+    conditions = _group_by_field(_expand_conjuncts(terms))
     contrasted = [condition for condition in conditions if condition.contrast]
     if len(contrasted) + has_teammate > 1:
         raise DeclinedError(declines.TWO_CONTRASTS)
@@ -75,8 +77,10 @@ def _check_all_understood(terms: list[Term]) -> None:
 def _is_understood(terms: list[Term], index: int) -> bool:
     following = get_term(terms, index + 1).meaning
     match terms[index].meaning:
-        case Criterion() | Cue.REMAINDER:
+        case Criterion():
             return True
+        case Cue.REMAINDER:
+            return _has_matching_criterion(terms[index], terms)
         case Cue.AGAINST:
             is_other_side = get_term(terms, index - 1).meaning is Cue.VERSUS
             return _is_opponent(following) or (is_other_side and following is Cue.REMAINDER)
@@ -85,16 +89,25 @@ def _is_understood(terms: list[Term], index: int) -> bool:
     return False
 
 
+def _has_matching_criterion(remainder: Term, terms: list[Term]) -> bool:
+    """True for "with Burrow vs [other QBs]", but not for "at home vs [other QBs]"."""
+    return all(
+        any(term.field_id in field_ids for term in terms)
+        for pattern, field_ids in FIELD_IDS_BY_REMAINDER_PATTERN.items()
+        if re.search(pattern, remainder.text)
+    )
+
+
 def _is_opponent(meaning: Meaning) -> bool:
     return isinstance(meaning, Criterion) and meaning.field_id in OPPONENT_FIELD_IDS
 
 
-def _expand_companions(terms: list[Term]) -> list[Term]:
+def _expand_conjuncts(terms: list[Term]) -> list[Term]:
     expanded = []
     for term in terms:
         expanded.append(term)
-        if isinstance(term.meaning, Criterion) and term.meaning.companion:
-            expanded.append(replace(term, meaning=term.meaning.companion, prefix=()))
+        if isinstance(term.meaning, Criterion) and term.meaning.conjunct:
+            expanded.append(replace(term, meaning=term.meaning.conjunct, prefix=()))
     return expanded
 
 
@@ -107,6 +120,8 @@ def _group_by_field(terms: list[Term]) -> list[FieldCondition]:
         condition = conditions.get(criterion.field_id)
         if condition:
             is_consistent = _extend_condition(condition, criterion, _follows_versus(terms, index))
+            if not condition.contrast and not _can_merge(term, criterion):
+                is_consistent = False
         else:
             # In "He is great at home. How is he outdoors?", "at home" is not a filter.
             is_consistent = not _is_alternative(terms, index) and all(
@@ -119,6 +134,11 @@ def _group_by_field(terms: list[Term]) -> list[FieldCondition]:
     return list(conditions.values())
 
 
+def _can_merge(term: Term, criterion: Criterion) -> bool:
+    """False for "Q1 to [Q3]", which is no union, and "cold or [freezing]", no intersection."""
+    return term.preposition != ("to" if criterion.levels else "or")
+
+
 def _follows_versus(terms: list[Term], index: int) -> bool:
     offset = 2 if get_term(terms, index - 1).meaning is Cue.AGAINST else 1
     return get_term(terms, index - offset).meaning is Cue.VERSUS
@@ -126,10 +146,12 @@ def _follows_versus(terms: list[Term], index: int) -> bool:
 
 def _is_alternative(terms: list[Term], index: int) -> bool:
     """Whether a new field is opposed to an earlier one: "domes vs the cold", "wind or rain"."""
-    if _follows_versus(terms, index) and not _is_opponent(terms[index].meaning):
+    term, previous = terms[index], get_term(terms, index - 1)
+    has_in = "in" in (*term.prefix, *term.text.split())
+    names_opponent = _is_opponent(term.meaning) and previous.text == "vs" and not has_in
+    if _follows_versus(terms, index) and not names_opponent:
         return get_term(terms, index - 2).meaning is not Cue.REMAINDER
-    follows_criterion = isinstance(get_term(terms, index - 1).meaning, Criterion)
-    return follows_criterion and "or" in terms[index].prefix
+    return "or" in (term.prefix if previous.field_id else term.prefix[:1])
 
 
 def _extend_condition(condition: FieldCondition, criterion: Criterion, is_versus: bool) -> bool:

@@ -20,29 +20,29 @@ from signal_caller.dataset.names import SUFFIX_WORDS
 
 
 def refine_names(terms: list[Term], lookup: Lookup) -> list[Term]:
-    terms = _drop_ordinary_words(terms)
+    terms = _drop_common_words(terms)
     terms = [term for run in _group_name_runs(terms) for term in _correct_run(run, lookup.names)]
-    return _absorb_descriptions(terms, lookup)
+    return _merge_descriptions(terms, lookup)
 
 
 def is_name(term: Term) -> bool:
     return isinstance(term.meaning, NameReference)
 
 
-def _drop_ordinary_words(terms: list[Term]) -> list[Term]:
+def _drop_common_words(terms: list[Term]) -> list[Term]:
     kept: list[Term] = []
     prefix: tuple[str, ...] = ()
     for index, term in enumerate(terms):
         term = replace(term, prefix=prefix + term.prefix) if prefix else term
         prefix = ()
-        if _is_ordinary_word(get_term(kept, len(kept) - 1), term, get_term(terms, index + 1)):
+        if _is_common_word(get_term(kept, len(kept) - 1), term, get_term(terms, index + 1)):
             prefix = (*term.prefix, term.text)
         else:
             kept.append(term)
     return kept
 
 
-def _is_ordinary_word(previous: Term, term: Term, following: Term) -> bool:
+def _is_common_word(previous: Term, term: Term, following: Term) -> bool:
     """Whether a name such as Hurts follows a subject ("Goff [loves]") or precedes an object."""
     if term.text not in WORD_LIKE_NAMES:
         return False
@@ -90,7 +90,7 @@ def _is_unknown_full_name(run: list[Term]) -> bool:
     return is_name(last) and ends_question
 
 
-def _absorb_descriptions(terms: list[Term], lookup: Lookup) -> list[Term]:
+def _merge_descriptions(terms: list[Term], lookup: Lookup) -> list[Term]:
     """Merge "Bills QB Allen" or "Allen (QB)" into one name with fewer readings."""
     merged: list[Term] = []
     for term in terms:

@@ -30,16 +30,24 @@ def apply_negations(terms: list[Term]) -> list[Term]:
         if (
             isinstance(criterion, Criterion)
             and is_linked
+            and not _has_ambiguous_scope(terms, end)
             and (negated := negate_criterion(criterion))
         ):
             terms[start : end + 1] = [merge_terms(terms[start : end + 1], negated)]
     return terms
 
 
+def _has_ambiguous_scope(terms: list[Term], index: int) -> bool:
+    """Whether the negation may also cover the next condition: "without [wind] and rain"."""
+    following = get_term(terms, index + 1)
+    is_other_field = following.field_id not in (None, terms[index].field_id)
+    return is_other_field and following.prefix in ((), ("and",))
+
+
 def negate_criterion(criterion: Criterion) -> Criterion | None:
     """Return the complement, or None if it is not a single criterion."""
     field = FIELDS[criterion.field_id]
-    if criterion.companion or field.id in STATS:
+    if criterion.conjunct or field.id in STATS:
         return None
     if isinstance(field, CategoricalField):
         levels = tuple(level.value for level in field.levels if level.value not in criterion.levels)

@@ -10,6 +10,7 @@ from signal_caller.ask import declines
 from signal_caller.ask.declines import DeclinedError
 from signal_caller.ask.lookup import Lookup
 from signal_caller.ask.meanings import Cue
+from signal_caller.ask.parser.ambiguity import check_ambiguities
 from signal_caller.ask.parser.comparison import build_comparison
 from signal_caller.ask.parser.context import apply_context
 from signal_caller.ask.parser.names import refine_names
@@ -32,7 +33,7 @@ from signal_caller.ask.parser.topics import (
 from signal_caller.scenario.schemas import ScenarioSpec
 
 
-def read_terms(question: str, lookup: Lookup) -> list[Term]:
+def extract_terms(question: str, lookup: Lookup) -> list[Term]:
     terms = tag_tokens(tokenize_question(question), lookup.names)
     return classify_teams(apply_context(refine_names(terms, lookup)))
 
@@ -45,6 +46,7 @@ def parse_terms(all_terms: list[Term], chosen_ids: Sequence[str], lookup: Lookup
 
     terms = resolve_teams(all_terms, player, lookup.rosters)
     terms = merge_thresholds(terms, subject.term, player.position)
+    check_ambiguities(terms)
     teammate, terms = extract_teammate(
         terms, dict(zip(other_mentions, others, strict=True)), lookup
     )

@@ -31,10 +31,10 @@ def choose_players(
     """Return a player for each mention. The first mention is the subject."""
     unused_ids = list(chosen_ids)
     subject, *others = mentions
-    other_weights = [_weigh_other(other, lookup) for other in others]
-    subject_weights = _weigh_subject(subject, terms, lookup)
+    other_weights = [_compute_other_weights(other, lookup) for other in others]
+    subject_weights = _compute_subject_weights(subject, terms, lookup)
     for weights in other_weights:
-        subject_weights = _weigh_by_teammates(subject_weights, weights, lookup)
+        subject_weights = _compute_pair_weights(subject_weights, weights, lookup)
 
     player = _choose_player(subject, subject_weights, unused_ids, lookup)
     players = [player]
@@ -46,7 +46,7 @@ def choose_players(
     return players
 
 
-def _weigh_subject(mention: Mention, terms: list[Term], lookup: Lookup) -> Weights:
+def _compute_subject_weights(mention: Mention, terms: list[Term], lookup: Lookup) -> Weights:
     """Apply the question's stats, seasons and teams, skipping any that no reading fits."""
     weights = dict(mention.reference.weights)
     for term in terms:
@@ -69,7 +69,7 @@ def _compute_fit(player: PlayerSummary, term: Term, lookup: Lookup) -> float:
     return 1
 
 
-def _weigh_other(mention: Mention, lookup: Lookup) -> Weights:
+def _compute_other_weights(mention: Mention, lookup: Lookup) -> Weights:
     weights = dict(mention.reference.weights)
     if mention.role != "quarterback":
         return weights
@@ -77,7 +77,7 @@ def _weigh_other(mention: Mention, lookup: Lookup) -> Weights:
     return {key: weights[key] for key in weights if key in quarterback_ids} or weights
 
 
-def _weigh_by_teammates(weights: Weights, teammate_weights: Weights, lookup: Lookup) -> Weights:
+def _compute_pair_weights(weights: Weights, teammate_weights: Weights, lookup: Lookup) -> Weights:
     pair_weights = {
         player_id: weight
         * max(teammates[key] * _compute_recency(player_id, key, lookup) for key in teammates)

@@ -9,10 +9,11 @@ from signal_caller.ask import declines
 from signal_caller.ask.declines import DeclinedError
 from signal_caller.ask.meanings import Cue, Meaning, NameReference
 from signal_caller.ask.parser.names import is_name
-from signal_caller.ask.parser.terms import Term, get_term
+from signal_caller.ask.parser.terms import Term, get_term, quote_terms
 from signal_caller.ask.vocabulary.cues import (
     COMPARISON_WORDS,
     CONJUNCTIONS,
+    EFFECT_PHRASES,
     PERFORMANCE_WORDS,
     QUARTERBACK_PREPOSITIONS,
 )
@@ -54,7 +55,7 @@ def assign_roles(terms: list[Term]) -> list[Mention]:
     mentions: list[Mention] = []
     for index, term in enumerate(terms):
         if isinstance(term.meaning, NameReference):
-            mention = _read_mention(terms, index, term.meaning)
+            mention = _parse_mention(terms, index, term.meaning)
             if mentions and _is_coordinated(terms, index):
                 _share_role(mentions[-1], mention)
             mentions.append(mention)
@@ -64,6 +65,7 @@ def assign_roles(terms: list[Term]) -> list[Mention]:
 
     subject = min(mentions, key=lambda mention: mention.evidence)
     others = [mention for mention in mentions if mention is not subject]
+    _check_subject(terms, subject)
     if any(other.role is None or other.evidence == subject.evidence for other in others):
         raise DeclinedError(declines.SEVERAL_PLAYERS)
     if others and _is_compared(terms, subject, others[0]):
@@ -73,21 +75,34 @@ def assign_roles(terms: list[Term]) -> list[Mention]:
     return [subject, *others]
 
 
-def _read_mention(terms: list[Term], index: int, reference: NameReference) -> Mention:
+def _check_subject(terms: list[Term], subject: Mention) -> None:
+    """Decline "the Eagles without Hurts" and "Lions rushing yards with Goff"."""
+    follows_team = terms[0].field_id == "team" and not subject.term.starts_clause
+    if follows_team and subject.evidence >= Evidence.CONJUNCTION:
+        raise DeclinedError(declines.TEAM_QUESTION)
+    if any(cue.meaning is Cue.WITHOUT for cue in subject.cues):
+        raise DeclinedError(declines.ONLY_ABSENT_PLAYER, words=quote_terms([subject.term]))
+
+
+def _parse_mention(terms: list[Term], index: int, reference: NameReference) -> Mention:
     term, previous = terms[index], get_term(terms, index - 1)
     cues = _collect_following_cues(terms, index)
     meanings = [cue.meaning for cue in cues]
-    has_adjective = previous.meaning is Cue.AVAILABILITY and previous.preposition == "with"
+    has_adjective = previous.meaning is Cue.AVAILABILITY and (
+        previous.preposition == "with" or previous.prefix[-1:] in (("a",), ("an",))
+    )
     if (previous.meaning is Cue.WITHOUT or has_adjective) and not term.preposition:
         cues = [previous] if Cue.NOT in meanings else [previous, *cues]
         return Mention(term, reference, "teammate", Evidence.EXPLICIT, cues)
-    role, evidence = _weigh_cues(term.preposition, meanings)
-    if evidence < Evidence.EXPLICIT and [term, *cues][-1].next_word in PERFORMANCE_WORDS:
+    role, evidence = _infer_role(term.preposition, meanings)
+    next_word = [term, *cues][-1].next_word
+    is_performance = next_word in PERFORMANCE_WORDS or (cues and next_word in ("better", "worse"))
+    if evidence < Evidence.EXPLICIT and is_performance:
         role = None
     return Mention(term, reference, role, evidence, cues)
 
 
-def _weigh_cues(preposition: str, meanings: Sequence[Meaning]) -> tuple[Role | None, Evidence]:
+def _infer_role(preposition: str, meanings: Sequence[Meaning]) -> tuple[Role | None, Evidence]:
     if Cue.QUARTERBACK in meanings:
         return "teammate" if Cue.NOT in meanings else "quarterback", Evidence.EXPLICIT
     if Cue.AVAILABILITY in meanings or Cue.NOT in meanings:
@@ -97,6 +112,8 @@ def _weigh_cues(preposition: str, meanings: Sequence[Meaning]) -> tuple[Role | N
         return "teammate", Evidence.CLAUSE if is_clause else Evidence.VERB
     if preposition == "with":
         return "either", Evidence.PREPOSITION
+    if preposition in EFFECT_PHRASES:
+        return "teammate", Evidence.VERB
     if preposition in QUARTERBACK_PREPOSITIONS:
         return "quarterback", Evidence.PREPOSITION
     return None, Evidence.CONJUNCTION if preposition in CONJUNCTIONS else Evidence.NONE
@@ -110,6 +127,10 @@ def _collect_following_cues(terms: list[Term], index: int) -> list[Term]:
         if not is_cue or term.starts_clause or not CONJUNCTIONS.isdisjoint(term.prefix):
             break
         cues.append(term)
+    following = get_term(terms, index + 1 + len(cues))
+    if is_name(following) and following.prefix == ("with",):
+        # "Chase on the field with Higgins" does not make Chase the teammate.
+        return []
     return cues if any(cue.meaning in PLAYER_CUES for cue in cues) else []
 
 

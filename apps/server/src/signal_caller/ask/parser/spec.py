@@ -6,7 +6,7 @@ from signal_caller.ask import declines
 from signal_caller.ask.declines import DeclinedError
 from signal_caller.ask.meanings import Criterion
 from signal_caller.ask.parser.comparison import Comparison
-from signal_caller.ask.parser.seasons import Seasons
+from signal_caller.ask.parser.seasons import Seasons, format_seasons
 from signal_caller.ask.rosters import Rosters
 from signal_caller.ask.vocabulary.seasons import (
     EARLY_PLAYOFF_WEEKS,
@@ -38,6 +38,12 @@ def build_spec(question: ParsedQuestion, rosters: Rosters) -> ScenarioSpec:
     if split and _matches_all_games(split, teams):
         raise DeclinedError(declines.NOTHING_TO_COMPARE)
     criteria = [split, *filters] if split else filters
+    if any(item.field_id == "team" and teams.isdisjoint(item.levels) for item in criteria):
+        raise DeclinedError(
+            declines.TEAM_NOT_IN_SEASONS,
+            player=question.player.name,
+            seasons=format_seasons(seasons),
+        )
     _check_stat(question.stat, criteria)
     if split:
         _check_split(split, question)

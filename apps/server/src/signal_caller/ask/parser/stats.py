@@ -4,7 +4,7 @@ from signal_caller.ask import declines
 from signal_caller.ask.declines import DeclinedError
 from signal_caller.ask.meanings import Criterion, Cue, StatReference
 from signal_caller.ask.parser.terms import Term, get_term, is_introduced, merge_terms, quote_terms
-from signal_caller.ask.vocabulary.cues import INTRODUCERS, TEAM_SUBJECTS
+from signal_caller.ask.vocabulary.cues import INTRODUCERS, QUANTITY_MODIFIERS, TEAM_SUBJECTS
 from signal_caller.ask.vocabulary.quantities import get_stat_step, parse_threshold
 from signal_caller.ask.vocabulary.stats import POINTS
 from signal_caller.dataset.catalog.stats import POSITION_LABELS, SCORING_STAT_IDS, STATS, Stat
@@ -19,13 +19,15 @@ def merge_thresholds(terms: list[Term], subject: Term, position: Position) -> li
     for index in reversed(range(len(terms))):
         if get_term(terms, index).meaning is not Cue.QUANTITY:
             continue
+        if terms[index].text.isdecimal() and QUANTITY_MODIFIERS & {*terms[index].prefix[-2:]}:
+            continue
         start, end = _find_threshold_span(terms, index)
         following = get_term(terms, end)
         if not following.prefix and following.meaning is not Cue.VERSUS:
             # The quantity may describe the next word: "on 20+ yard catches".
             continue
         if _is_condition_on(subject, terms, start) and (
-            criterion := _read_threshold(terms[start:end], position)
+            criterion := _parse_threshold(terms[start:end], position)
         ):
             terms[start:end] = [merge_terms(terms[start:end], criterion)]
     return terms
@@ -76,18 +78,23 @@ def _is_condition_on(subject: Term, terms: list[Term], index: int) -> bool:
     """False for "does he get 100 yards", and for another's stat: "when the team scores 30"."""
     if not TEAM_SUBJECTS.isdisjoint(terms[index].prefix):
         return False
+    if get_term(terms, index - 1).meaning is Cue.VERSUS:
+        # "With 20+ carries vs [under 20 carries]".
+        return any(term.meaning is Cue.QUANTITY for term in terms[:index])
     clause = terms[index : index + 1]
     if get_term(terms, index - 1) is subject:
         clause.insert(0, subject)
     return is_introduced(clause, len(clause) - 1, INTRODUCERS)
 
 
-def _read_threshold(terms: list[Term], position: Position) -> Criterion | None:
+def _parse_threshold(terms: list[Term], position: Position) -> Criterion | None:
     text = " ".join(term.text for term in terms if isinstance(term.meaning, Cue))
     for term in terms:
         if isinstance(term.meaning, StatReference):
             stat = _get_stat(term, term.meaning, position)
             bounds = parse_threshold(text, get_stat_step(stat.id))
-            if bounds and (stat.is_percentage or "%" not in text):
+            # Shares are in percent, so "0.25 target share" has the wrong unit.
+            has_wrong_unit = " 0." in f" {text}" if stat.is_percentage else "%" in text
+            if bounds and not has_wrong_unit:
                 return Criterion(stat.id, bounds=bounds)
     return None

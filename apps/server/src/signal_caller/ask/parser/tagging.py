@@ -1,15 +1,21 @@
-"""Assigns every token to exactly one term: a phrase, a name, a harmless word or an unknown word."""
+"""Assigns every token to exactly one term: a phrase, a name, a stop word or an unknown word."""
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 
+from signal_caller.ask.declines import TEAM_QUESTION
 from signal_caller.ask.meanings import Cue, Meaning
 from signal_caller.ask.name_index import NameIndex
 from signal_caller.ask.parser.terms import Term
 from signal_caller.ask.parser.tokens import Token
-from signal_caller.ask.vocabulary.harmless import CONDITION_LINKS, CONDITION_OPENERS, HARMLESS_WORDS
 from signal_caller.ask.vocabulary.phrases import ENTRIES, generate_possible_phrases
 from signal_caller.ask.vocabulary.spellings import CLAUSE_BREAK
+from signal_caller.ask.vocabulary.stop_words import (
+    CONDITION_LINKS,
+    CONDITION_OPENERS,
+    EVALUATIVE_WORDS,
+    STOP_WORDS,
+)
 from signal_caller.dataset.names import SUFFIX_WORDS
 
 MAX_NAME_WORD_COUNT = 4
@@ -27,14 +33,14 @@ class Match:
 
 
 def tag_tokens(tokens: Sequence[Token], names: NameIndex) -> list[Term]:
-    """Return the terms in order. Harmless words become the `prefix` of the next term."""
+    """Return the terms in order. Stop words become the `prefix` of the next term."""
     words = [token.word for token in tokens]
     matches = [*_find_phrases(words), *_find_names(words, names)]
     terms = []
     prefix: list[str] = []
-    for match in _flag_vague_conditions(words, _cover_words(words, matches)):
+    for match in _flag_vague_conditions(words, _select_matches(words, matches)):
         term = _build_term(tokens, match, tuple(prefix))
-        if term.meaning is Cue.HARMLESS:
+        if term.meaning is Cue.STOP_WORD:
             prefix.append(term.text)
         else:
             terms.append(term)
@@ -75,12 +81,12 @@ def _find_names(words: list[str], names: NameIndex) -> Iterator[Match]:
             if key not in names.references:
                 continue
             # Keys have no spaces, so "Nix on" must not become Nixon.
-            if HARMLESS_WORDS.isdisjoint(words[start:end]) or key in names.full_name_keys:
+            if STOP_WORDS.isdisjoint(words[start:end]) or key in names.full_name_keys:
                 has_suffix = not SUFFIX_WORDS.isdisjoint(words[end : end + 1])
                 yield Match(start, end + has_suffix, names.references[key], NAME_RANK + has_suffix)
 
 
-def _cover_words(words: list[str], matches: list[Match]) -> list[Match]:
+def _select_matches(words: list[str], matches: list[Match]) -> list[Match]:
     """Choose matches that do not overlap, longest first, and add one for each remaining word."""
     free_indexes = set(range(len(words)))
     chosen = []
@@ -90,20 +96,24 @@ def _cover_words(words: list[str], matches: list[Match]) -> list[Match]:
             free_indexes.difference_update(indexes)
             chosen.append(match)
     for index in free_indexes:
-        meaning = Cue.HARMLESS if words[index] in HARMLESS_WORDS else Cue.UNKNOWN
+        meaning = Cue.STOP_WORD if words[index] in STOP_WORDS else Cue.UNKNOWN
         chosen.append(Match(index, index + 1, meaning))
     return sorted(chosen, key=lambda match: match.start)
 
 
 def _flag_vague_conditions(words: list[str], matches: list[Match]) -> Iterator[Match]:
-    """Mark harmless words as unknown where they state a condition: "when the team is [bad]"."""
-    is_in_condition = False
+    """Mark stop words as unknown where they state a condition: "when the team is [bad]"."""
+    is_in_condition = follows_in = False
     for match in matches:
         text = " ".join(words[match.start : match.end])
-        if match.meaning is not Cue.HARMLESS or text == CLAUSE_BREAK:
-            is_in_condition = False
+        if match.meaning is not Cue.STOP_WORD or text == CLAUSE_BREAK:
+            is_in_condition = follows_in = False
         elif text in CONDITION_OPENERS:
             is_in_condition = True
-        elif is_in_condition and text not in CONDITION_LINKS:
-            match = replace(match, meaning=Cue.UNKNOWN)
+        elif text == "in":
+            follows_in = True
+        elif is_in_condition or (follows_in and text in EVALUATIVE_WORDS):
+            match = match if text in CONDITION_LINKS else replace(match, meaning=Cue.UNKNOWN)
+        elif not follows_in and text in ("team", "offense"):
+            match = replace(match, meaning=TEAM_QUESTION)
         yield match

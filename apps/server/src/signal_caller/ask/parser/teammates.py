@@ -38,7 +38,8 @@ def extract_teammate(
             terms[terms.index(mention.term)] = _build_quarterback_term(mention, player, lookup)
         else:
             teammates.append(player)
-    if len(teammates) > 1:
+    has_alternatives = any(mention.term.prefix == ("or",) for mention in others)
+    if len(teammates) > 1 or (teammates and has_alternatives):
         raise DeclinedError(declines.SEVERAL_TEAMMATES)
     remaining = [term for term in terms if not is_name(term) and term not in restatements]
     return (teammates[0] if teammates else None), remaining
@@ -69,7 +70,6 @@ def _find_restatements(terms: list[Term]) -> list[Term]:
 def _describes_availability(terms: list[Term], index: int) -> bool:
     """False where the cue belongs to a condition: "without rain", "does not play at home"."""
     term, following = get_term(terms, index), get_term(terms, index + 1)
-    precedes_condition = isinstance(following.meaning, Criterion)
     match term.meaning:
         case Cue.WITHOUT:
             has_object = not isinstance(following.meaning, Cue | SeasonReference)
@@ -77,5 +77,5 @@ def _describes_availability(terms: list[Term], index: int) -> bool:
         case Cue.NOT:
             return following.meaning in PLAYER_CUES and _describes_availability(terms, index + 1)
         case Cue.ACTIVITY:
-            return not precedes_condition
+            return following.field_id is None
     return term.meaning in PLAYER_CUES

@@ -8,6 +8,7 @@ from signal_caller.ask.meanings import Criterion, Cue, Meaning, TeamReference
 from signal_caller.ask.parser.terms import Term, get_term, quote_terms
 from signal_caller.ask.rosters import Rosters
 from signal_caller.ask.vocabulary.cues import (
+    LOCATION_VERBS,
     OPPONENT_VERBS,
     OWN_TEAM_PREPOSITIONS,
     TEAM_NOUNS,
@@ -65,7 +66,7 @@ def _classify_team(term: Term, team: TeamReference, previous: Term) -> Meaning:
         return venue if len(team.codes) == 1 else Cue.UNKNOWN
     if preposition in OWN_TEAM_PREPOSITIONS:
         return Criterion("team", team.codes)
-    if preposition in OPPONENT_VERBS:
+    if preposition in OPPONENT_VERBS or (previous.text in LOCATION_VERBS and not preposition):
         return Criterion("opponent", team.codes)
     match previous.meaning:
         case Cue.AGAINST | Cue.VERSUS | Cue.ACTIVITY if not preposition:
@@ -76,16 +77,15 @@ def _classify_team(term: Term, team: TeamReference, previous: Term) -> Meaning:
 
 
 def _follows_own_team(terms: list[Term], index: int) -> bool:
-    earlier = get_term(terms, index - 2).meaning
     is_versus = get_term(terms, index - 1).meaning is Cue.VERSUS
-    return is_versus and isinstance(earlier, Criterion) and earlier.field_id == "team"
+    return is_versus and get_term(terms, index - 2).field_id == "team"
 
 
 def _resolve_venue(venue: TeamReference, own_teams: set[str]) -> Criterion:
     """Read "in Buffalo" as a road game there, as home, or as his time with that team."""
     if own_teams.isdisjoint(venue.codes):
-        return Criterion("opponent", venue.codes, companion=AWAY)
+        return Criterion("opponent", venue.codes, conjunct=AWAY)
     if len(own_teams) == 1:
         return HOME
     team = Criterion("team", venue.codes, is_incidental=venue.is_stadium)
-    return replace(HOME, companion=team) if venue.is_stadium else team
+    return replace(HOME, conjunct=team) if venue.is_stadium else team

@@ -4,7 +4,7 @@ from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass, replace
 
 from signal_caller.ask.declines import quote_phrases
-from signal_caller.ask.meanings import Cue, Meaning, NameReference, TeamReference
+from signal_caller.ask.meanings import Criterion, Cue, Meaning, NameReference, TeamReference
 from signal_caller.ask.vocabulary.cues import DETERMINERS
 from signal_caller.ask.vocabulary.spellings import CLAUSE_BREAK
 
@@ -16,10 +16,14 @@ class Term:
     text: str
     # As typed, for quoting.
     source: str
-    # The harmless words and phrases between the previous term and this one.
+    # The stop words and phrases between the previous term and this one.
     prefix: tuple[str, ...] = ()
     next_word: str = ""
     sentence_index: int = 0
+
+    @property
+    def field_id(self) -> str | None:
+        return self.meaning.field_id if isinstance(self.meaning, Criterion) else None
 
     @property
     def starts_clause(self) -> bool:
@@ -32,7 +36,7 @@ class Term:
 
 
 # Stands before the first term and after the last, so that neighbors always exist.
-BOUNDARY = Term(Cue.HARMLESS, "", "", (CLAUSE_BREAK,))
+BOUNDARY = Term(Cue.STOP_WORD, "", "", (CLAUSE_BREAK,))
 
 
 def get_term(terms: Sequence[Term], index: int) -> Term:

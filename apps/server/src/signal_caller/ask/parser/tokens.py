@@ -22,8 +22,8 @@ MAX_TOKEN_COUNT = 90
 MEANINGFUL_SYMBOLS = {CLAUSE_BREAK, "+", "%", "<", ">", "<=", ">="}
 
 TEXT_REWRITES = [
-    # A range: "2022-24".
-    (r"(?<=\d) ?- ?(?='?\d)", " to "),
+    # A range: "2022-24", "Q1-Q3".
+    (r"(?<=\d) ?- ?(?=['q]?\d)", " to "),
     (r"\b(\w+)-less\b", r"without \1,"),
     (r"(?<=\w)-|_", " "),
     # The period of an abbreviation ends no clause.

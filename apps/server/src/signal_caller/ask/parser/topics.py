@@ -5,7 +5,8 @@ from signal_caller.ask.declines import Decline, DeclinedError
 from signal_caller.ask.meanings import Cue
 from signal_caller.ask.parser.names import is_name
 from signal_caller.ask.parser.terms import Term, get_term, quote_terms
-from signal_caller.ask.vocabulary.cues import FUNCTION_WORDS, HISTORY_WORDS
+from signal_caller.ask.vocabulary.cues import FUNCTION_WORDS, HISTORY_WORDS, SCHEDULE_OPENERS
+from signal_caller.ask.vocabulary.spellings import CLAUSE_BREAK
 from signal_caller.ask.vocabulary.unsupported import PATTERNS_BY_DECLINE
 
 _RANKS_BY_DECLINE = {decline: rank for rank, decline in enumerate(PATTERNS_BY_DECLINE)}
@@ -42,10 +43,14 @@ def _asks_about_schedule(terms: list[Term]) -> bool:
     """True for "Is he playing on Monday?", but not for "Is he playing better on Monday?"."""
     name, verb, condition = (get_term(terms, index) for index in range(3))
     is_bare_verb = verb.text in ("play", "playing") and not verb.prefix
+    # "Is he at home?" has no main verb.
+    omits_verb = len(terms) == 2 and bool(verb.field_id) and verb.next_word in ("", CLAUSE_BREAK)
+    if omits_verb:
+        condition = verb
     return (
         is_name(name)
-        and name.prefix in (("is",), ("does",), ("did",), ("when", "does"))
-        and is_bare_verb
+        and " ".join(name.prefix) in SCHEDULE_OPENERS
+        and (is_bare_verb or omits_verb)
         and FUNCTION_WORDS.issuperset(condition.prefix)
         and sum(map(is_name, terms)) == 1
     )

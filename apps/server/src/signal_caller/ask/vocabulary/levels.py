@@ -6,7 +6,7 @@ from signal_caller.ask.meanings import Criterion, VocabularyEntry
 from signal_caller.dataset.catalog.field_types import LevelValue
 from signal_caller.dataset.catalog.fields import DAY_NAMES, OVERTIME_QUARTER
 
-_VENUE = "(?: (?:stadiums?|venues?|fields?|surfaces?|environments?))?"
+_VENUE = "(?: (?:stadiums?|venues?|fields?|surfaces?|environments?|settings?))?"
 _WEATHER = "(?: (?:weather|conditions|days?))?"
 _BYE = "(?:(?:a|the|his|their|its) )?(?:team )?byes?(?: weeks?)?"
 _DIVISION = "(?:division|divisional|div)"
@@ -22,10 +22,10 @@ PATTERNS_BY_LEVEL: dict[tuple[str, LevelValue], list[str]] = {
     ("location", "home"): [
         "home(?: (?:field|turf|crowd|stadium|cooking|starts|fans))?(?: advantage)?",
         "homefield(?: advantage)?|in front of (?:the|his) (?:home|own) (?:crowd|fans)",
-        "his own (?:stadium|building)",
+        "his own (?:stadium|building)|(?<=the )home team|hosting|hosts|(?<=by )location",
     ],
     ("location", "away"): [
-        "away from home",
+        "away from home|(?<=the )(?:road|away) team|visiting|visits",
         "(?:road|away)(?: (?:trips?|starts|warrior))?|travell?ing|travels?|visitors?|visiting team",
     ],
     ("location", "neutral"): ["neutral (?:sites?|fields?|venues?)"],
@@ -43,6 +43,7 @@ PATTERNS_BY_LEVEL: dict[tuple[str, LevelValue], list[str]] = {
     ("surface", "turf"): [
         f"(?:field |astro )?(?:turf|astroturf|fieldturf){_VENUE}",
         f"(?:artificial|synthetic)(?: turf| grass)?{_VENUE}|fake (?:grass|turf)",
+        "(?<=by )surface|surface(?= (?:affects?|matters?|splits?) )",
     ],
     ("precip", True): [
         f"(?:rain|rains|rained|raining|rainy|wet|precipitation|precip){_WEATHER}",
@@ -75,6 +76,7 @@ PATTERNS_BY_LEVEL: dict[tuple[str, LevelValue], list[str]] = {
         "trailing|trails?|trailed|behind(?: on the scoreboard)?",
         "(?:playing )?(?:catch up|catchup)|chasing (?:points|the game)|comeback mode",
         "(?:negative|trailing) (?:game ?)?scripts?|(?:a|the) deficit",
+        "game ?script(?= (?:affects?|matters?|splits?|dependent) )",
     ],
     ("gameState", "leading"): [
         "leading|ahead(?: on the scoreboard)?|(?:out )?in front",
@@ -82,8 +84,8 @@ PATTERNS_BY_LEVEL: dict[tuple[str, LevelValue], list[str]] = {
         "(?:positive|leading) (?:game ?)?scripts?",
     ],
     ("gameState", "tied"): ["tied|tie games?"],
-    ("outcome", "win"): ["victories|victory|winning efforts?"],
-    ("outcome", "loss"): ["losses|defeats?|losing efforts?"],
+    ("outcome", "win"): ["victories|victory|winning efforts?|(?<=in )winning games"],
+    ("outcome", "loss"): ["losses|defeats?|losing efforts?|(?<=in )losing games"],
     ("outcome", "tie"): ["ties"],
     ("quarter", OVERTIME_QUARTER): ["overtime|ot"],
     # Nearly every Monday and Thursday game is at night. A prime-time filter would only remove the
@@ -108,7 +110,7 @@ def _parse_digits(text: str) -> tuple[int, ...]:
 
 
 def _build_night_criterion(*days: str) -> Criterion:
-    return Criterion("primeTime", (True,), companion=Criterion("dayOfWeek", days))
+    return Criterion("primeTime", (True,), conjunct=Criterion("dayOfWeek", days))
 
 
 LEVEL_ENTRIES: list[VocabularyEntry] = [
@@ -154,5 +156,5 @@ LEVEL_ENTRIES: list[VocabularyEntry] = [
         [f"(?:on )?{_ORDINALS} downs?", f"{_ORDINALS}(?= {_VERSUS} {_ORDINALS} downs? )"],
     ),
     (Criterion("down", (1, 2)), ["early downs?"]),
-    (Criterion("down", (3, 4)), ["late downs?"]),
+    (Criterion("down", (3, 4)), ["(?:late|money) downs?"]),
 ]

@@ -9,12 +9,12 @@ from itertools import takewhile
 from signal_caller.ask.meanings import Criterion, Cue, Meaning, VocabularyEntry
 from signal_caller.ask.parser.tokens import tokenize_question
 from signal_caller.ask.vocabulary.cues import CUE_ENTRIES
-from signal_caller.ask.vocabulary.harmless import HARMLESS_PATTERNS, HARMLESS_WORDS
 from signal_caller.ask.vocabulary.levels import LEVEL_ENTRIES
 from signal_caller.ask.vocabulary.quantities import build_quantity_patterns
 from signal_caller.ask.vocabulary.ranges import RANGE_ENTRIES
 from signal_caller.ask.vocabulary.seasons import SEASON_ENTRIES
-from signal_caller.ask.vocabulary.stats import STAT_ENTRIES, refer_to_stat
+from signal_caller.ask.vocabulary.stats import STAT_ENTRIES, build_stat_reference
+from signal_caller.ask.vocabulary.stop_words import STOP_PHRASE_PATTERNS, STOP_WORDS
 from signal_caller.ask.vocabulary.teams import TEAM_ENTRIES
 from signal_caller.ask.vocabulary.unsupported import PATTERNS_BY_DECLINE
 from signal_caller.dataset.catalog.field_types import CategoricalField
@@ -35,15 +35,18 @@ class Phrase:
 
 
 def _build_literal_pattern(text: str) -> str:
-    """Match `text`. Leading harmless words are required, but stay free for longer phrases."""
+    """Match `text`. Leading stop words are required, but stay free for longer phrases."""
     words = [token.word for token in tokenize_question(text)]
-    context = list(takewhile(HARMLESS_WORDS.__contains__, words[:-1]))
+    context = list(takewhile(STOP_WORDS.__contains__, words[:-1]))
     lookbehind = f"(?<= {' '.join(context)} )" if context else ""
     return lookbehind + " ".join(map(re.escape, words[len(context) :]))
 
 
 CATALOG_ENTRIES: list[VocabularyEntry] = [
-    *((refer_to_stat(stat.id), [_build_literal_pattern(stat.label)]) for stat in STATS.values()),
+    *(
+        (build_stat_reference(stat.id), [_build_literal_pattern(stat.label)])
+        for stat in STATS.values()
+    ),
     *(
         (Criterion(field.id, (level.value,)), [_build_literal_pattern(level.phrase)])
         for field in FIELDS.values()
@@ -53,7 +56,7 @@ CATALOG_ENTRIES: list[VocabularyEntry] = [
 ]
 
 ENTRIES: list[VocabularyEntry] = [
-    (Cue.HARMLESS, HARMLESS_PATTERNS),
+    (Cue.STOP_WORD, STOP_PHRASE_PATTERNS),
     *SEASON_ENTRIES,
     *RANGE_ENTRIES,
     *CUE_ENTRIES,

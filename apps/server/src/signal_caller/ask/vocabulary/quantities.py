@@ -59,7 +59,8 @@ def parse_bounds(text: str, step: float = 1) -> NumericRange | None:
         if match.lastindex
     }
     if not kinds:
-        return min(numbers), max(numbers)
+        # A descending pair is a score, not a range: "up 21-14".
+        return (numbers[0], numbers[-1]) if numbers[0] <= numbers[-1] else None
     if len(kinds) > 1 or len(numbers) > 1:
         return None
     is_minimum, is_strict = kinds.pop()

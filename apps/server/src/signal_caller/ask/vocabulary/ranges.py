@@ -21,8 +21,8 @@ _WEATHER = "(?: (?:weather|conditions|temps?|temperatures?|days?|climates?|out|o
 _LINKING_VERB = (
     "(?: (?:is|are|was|were|of|at|gets?|drops?|dips?|falls?|hits?|goes|blows?|blowing))*"
 )
-_TEMPERATURE = "(?:temps?|temperatures?)"
-_WIND = "(?:winds?(?: speeds?)?)"
+_TEMPERATURE = "(?:(?:kickoff |game time )?(?:temps?|temperatures?))"
+_WIND = "(?:(?:sustained )?winds?(?: speeds?)?)"
 _DEGREES = " (?:degrees f|degrees|f)"
 _MPH = " (?:mph|miles (?:per|an) hour)"
 _NAMED_SEASON = r"(?:(?:the )?\d{4}|(?:this|last|his rookie) season)"
@@ -35,14 +35,14 @@ _DOWN_AND = "(?:1st|2nd|3rd|4th)(?: down)? and"
 # Vague words, and the inclusive bounds that they stand for.
 PATTERNS_BY_DEFAULT_RANGE: dict[tuple[str, NumericRange], list[str]] = {
     ("tempF", (None, 40)): [
-        f"(?:cold|colder|chilly){_WEATHER}",
+        f"(?:cold|colder|chilly){_WEATHER}|temperature(?= (?:affects?|matters?|splits?) )",
         f"low(?:er)? {_TEMPERATURE}|{_TEMPERATURE} (?:drops?|dips?)",
     ],
     ("tempF", (None, 32)): [
         f"(?:at or below )?(?:freezing|frigid)(?: cold)?{_WEATHER}(?: or (?:below|colder))?"
     ],
-    ("tempF", (None, 31)): [f"(?:below |under |sub ?)freezing{_WEATHER}"],
-    ("tempF", (33, None)): [f"above freezing{_WEATHER}"],
+    ("tempF", (None, 31)): [f"(?:below |under |colder than |sub ?)freezing{_WEATHER}"],
+    ("tempF", (33, None)): [f"(?:above|over|warmer than) freezing{_WEATHER}"],
     ("tempF", (70, None)): [f"(?:warm|warmer){_WEATHER}"],
     ("tempF", (80, None)): [f"(?:hot|hotter|heat){_WEATHER}", f"high {_TEMPERATURE}"],
     ("windMph", (15, None)): [
@@ -93,16 +93,18 @@ MARGINS = {
     "2 tds": 14,
     "2 + tds": 14,
 }
+# These compare with the largest margin of two scores, which `MARGINS` does not give.
+UNSUPPORTED_MARGIN_PATTERN = "(?:more than|over|up to|at most) 2 scores|scores or (?:less|fewer)"
 
 
-def _build_range_reader(
+def _build_range_parser(
     field_id: str, parse: Callable[[str], NumericRange | None]
 ) -> Callable[[str], Meaning]:
-    def read_range(text: str) -> Meaning:
+    def parse_range(text: str) -> Meaning:
         bounds = parse(text)
         return Criterion(field_id, bounds=bounds) if bounds else Cue.UNKNOWN
 
-    return read_range
+    return parse_range
 
 
 def _parse_temperature(text: str) -> NumericRange | None:
@@ -118,6 +120,8 @@ def _parse_weeks(text: str) -> NumericRange | None:
 
 
 def _parse_lead(text: str) -> NumericRange | None:
+    if re.search(UNSUPPORTED_MARGIN_PATTERN, text):
+        return None
     for phrase, margin in MARGINS.items():
         text = text.replace(f" {phrase}", f" {margin}")
     bounds = parse_threshold(text)
@@ -137,12 +141,12 @@ def _parse_margin_limit(text: str) -> NumericRange:
     return -limit, limit
 
 
-def _read_down_and_distance(text: str) -> Meaning:
+def _parse_down_and_distance(text: str) -> Meaning:
     distance = text.partition(" and ")[2]
     bounds = DISTANCES.get(distance) or parse_bounds(distance)
     if bounds is None:
         return Cue.UNKNOWN
-    return Criterion("down", (int(text[0]),), companion=Criterion("yardsToGo", bounds=bounds))
+    return Criterion("down", (int(text[0]),), conjunct=Criterion("yardsToGo", bounds=bounds))
 
 
 def _build_margin_patterns(verb: str, noun: str) -> list[str]:
@@ -165,7 +169,7 @@ RANGE_ENTRIES: list[VocabularyEntry] = [
         for (field_id, bounds), patterns in PATTERNS_BY_DEFAULT_RANGE.items()
     ),
     (
-        _build_range_reader("tempF", _parse_temperature),
+        _build_range_parser("tempF", _parse_temperature),
         [
             *(f"{amount}(?: heat)?{_WEATHER}" for amount in build_quantity_patterns(_DEGREES)),
             *build_quantity_patterns(f" (?:{_TEMPERATURE}|weather)"),
@@ -178,7 +182,7 @@ RANGE_ENTRIES: list[VocabularyEntry] = [
         ],
     ),
     (
-        _build_range_reader("windMph", parse_threshold),
+        _build_range_parser("windMph", parse_threshold),
         [
             *build_quantity_patterns(f"(?:{_MPH}(?: of)? {_WIND}|{_MPH}| {_WIND})"),
             *(
@@ -188,7 +192,7 @@ RANGE_ENTRIES: list[VocabularyEntry] = [
         ],
     ),
     (
-        _build_range_reader("week", _parse_weeks),
+        _build_range_parser("week", _parse_weeks),
         [
             f"weeks? {_WEEK_NUMBER} (?:to|through|thru) (?:week )?{_WEEK_NUMBER}",
             f"between weeks? {_WEEK_NUMBER} and (?:week )?{_WEEK_NUMBER}",
@@ -202,25 +206,28 @@ RANGE_ENTRIES: list[VocabularyEntry] = [
         ["season openers?|opening (?:week|weekend|day)|1st week(?: of the season)?"],
     ),
     (
-        _build_range_reader("yardsToGo", parse_bounds),
+        _build_range_parser("yardsToGo", parse_bounds),
         [f"{amount} to go" for amount in build_quantity_patterns("(?: yards)?")],
     ),
     (
-        _read_down_and_distance,
+        _parse_down_and_distance,
         [
             f"{_DOWN_AND} (?:{'|'.join(DISTANCES)})",
             f"{_DOWN_AND} {NUMBER}(?: {TRAILING_COMPARATOR})?",
         ],
     ),
     (
-        _build_range_reader("scoreMargin", _parse_deficit),
+        _build_range_parser("scoreMargin", _parse_deficit),
         _build_margin_patterns(_TRAILING, "deficit"),
     ),
-    (_build_range_reader("scoreMargin", _parse_lead), _build_margin_patterns(_LEADING, "lead")),
-    (_build_range_reader("scoreMargin", _parse_margin_limit), [r"within \d\d?(?: points)?"]),
+    (_build_range_parser("scoreMargin", _parse_lead), _build_margin_patterns(_LEADING, "lead")),
+    (
+        _build_range_parser("scoreMargin", _parse_margin_limit),
+        [r"within \d\d?(?: points)?(?! yards)"],
+    ),
     *(
         (
-            _build_range_reader(stat_id, partial(parse_threshold, step=get_stat_step(stat_id))),
+            _build_range_parser(stat_id, partial(parse_threshold, step=get_stat_step(stat_id))),
             [
                 f"(?:when|if|where|games)(?: he)? {verb} {amount}"
                 for amount in build_quantity_patterns(unit)

@@ -52,20 +52,21 @@ PATTERNS_BY_STAT_ID = {
     "rushAtt": [
         f"{_RUSH} (?:attempts|volume|work|workload|usage)",
         f"(?:{_RUSH}|carry)(?: it| the ball| the rock)? {_AMOUNT}",
-        "(?:rushing )?carries|rushes|runs|totes|carry (?:count|totals?|the ball)",
+        "(?:rushing )?carries|rushes|runs|totes|carry (?:count|totals?|the ball)|carry(?= games )",
     ],
     "rushYds": [f"{_RUSH}{_GAP} yards", "yards (?:rushing|on the ground)|rushing"],
     "rushTd": [f"{_RUSH}{_GAP} (?:tds|scores)", "tds (?:runs?|rushing|on the ground)"],
     "targets": [
         "targets|targeted|target(?: volume| count| totals?)?|thrown to",
+        "(?:receiving|passing game) (?:work|usage)",
         "(?:(?<=more )|(?<=fewer )|(?<=less )|(?<=many ))looks",
     ],
     "rec": [
         "receptions?|recs?|catches|grabs|catch (?:count|totals?)",
         f"{_CATCH}{_GAP} (?:passes|balls)(?! from)",
-        f"catch {_AMOUNT}|(?:passes|balls) caught",
+        f"catch {_AMOUNT}|(?:passes|balls|targets) caught",
     ],
-    "recYds": [f"{_CATCH}{_GAP} yards", "yards receiving|receiving"],
+    "recYds": [f"{_CATCH}{_GAP} yards", "yards (?:receiving|received)|receiving"],
     "recTd": [
         f"{_CATCH}{_GAP} (?:tds|scores)(?: passes)?",
         "tds (?:catch|catches|receptions?|grabs?|receiving)",
@@ -78,21 +79,28 @@ PATTERNS_BY_STAT_ID = {
         f"combined {_RUSH} and {_CATCH} yards|{_RUSH} and {_CATCH} yards combined",
     ],
     "totalTd": [
-        f"total tds|{_SCORE}{_GAP} tds",
+        f"total tds|{_SCORE}(?: a)?{_GAP} tds",
+        "(?<=likely to )score(?= (?:at|on|in|with|without|when|vs|against) )",
         "(?:finds?|found|reach(?:es)?|hits?|gets? in(?:to)?) (?:the )?(?:end zone|endzone|paydirt)",
     ],
     "fumblesLost": ["fumbles?|fumbled|fumbling", f"(?:lost|loses?){_GAP} fumbles?"],
     "fgAtt": [
         f"(?:{_FIELD_GOALS}|kick|kicks) (?:attempts|attempted|tries|chances|opportunities)|fga",
-        f"(?:attempts|attempted|try){_GAP} {_FIELD_GOALS}",
+        f"(?:attempts|attempted|try){_GAP} {_FIELD_GOALS}|kick {_AMOUNT}|total kicks",
     ],
-    "fgMade": [f"(?:{_KICK}{_GAP} )?{_FIELD_GOALS}(?: made| makes)?", "fgm|made kicks|kicks made"],
+    "fgMade": [
+        f"(?:{_KICK}{_GAP} )?{_FIELD_GOALS}(?: made| makes)?",
+        f"fgm|(?:made|makes?){_GAP} kicks|kicks made",
+    ],
     "xpMade": [
         f"(?:{_KICK}{_GAP} )?(?:extra points|xps?|xpm)(?: made)?",
         "pats? made",
         "(?<!the )(?<!vs )(?<!against )pats",
     ],
-    "snaps": ["(?:offensive )?snaps(?: played)?|snap (?:counts?|totals?)"],
+    "snaps": [
+        "(?:offensive )?snaps(?: played)?|snap (?:counts?|totals?)",
+        "play (?:more|less)(?= (?:with|without|when|at|on|in) )",
+    ],
     "snapShare": ["snaps? (?:%|shares?|rate)", "(?:%|share) of (?:the )?snaps"],
     "targetShare": [
         "targets? (?:%|shares?|market share)",
@@ -101,17 +109,21 @@ PATTERNS_BY_STAT_ID = {
 }
 
 
-def refer_to_stat(stat_id: str, *, is_fallback: bool = False) -> StatReference:
+def build_stat_reference(stat_id: str, *, is_fallback: bool = False) -> StatReference:
     return StatReference(dict.fromkeys(STATS[stat_id].positions, stat_id), is_fallback)
 
 
 STAT_ENTRIES: list[VocabularyEntry] = [
-    (refer_to_stat("rushYds"), [f"yards(?={_SUBJECT} {_RUSH} )"]),
-    (refer_to_stat("rushTd"), [f"tds(?={_SUBJECT} {_RUSH} )"]),
-    (refer_to_stat("recTd"), [f"tds(?={_SUBJECT} {_CATCH} )"]),
-    (refer_to_stat("rec"), [f"(?:passes|balls)(?={_SUBJECT} {_CATCH} )"]),
-    (refer_to_stat("passCmp"), [f"passes(?={_SUBJECT} completed? )", "completed?"]),
-    *((refer_to_stat(stat_id), patterns) for stat_id, patterns in PATTERNS_BY_STAT_ID.items()),
+    (build_stat_reference("rushYds"), [f"yards(?={_SUBJECT} {_RUSH} )"]),
+    (build_stat_reference("rushTd"), [f"tds(?={_SUBJECT} {_RUSH} )"]),
+    (build_stat_reference("recYds"), [f"yards(?={_SUBJECT} received? )"]),
+    (build_stat_reference("recTd"), [f"tds(?={_SUBJECT} {_CATCH} )"]),
+    (build_stat_reference("rec"), [f"(?:passes|balls)(?={_SUBJECT} {_CATCH} )"]),
+    (build_stat_reference("passCmp"), [f"passes(?={_SUBJECT} completed? )", "completed?"]),
+    *(
+        (build_stat_reference(stat_id), patterns)
+        for stat_id, patterns in PATTERNS_BY_STAT_ID.items()
+    ),
     (POINTS, ["points|fpts|fps?|ppg|fppg|fpg"]),
     (StatReference({"QB": "passYds", "RB": "rushYds", "WR": "recYds", "TE": "recYds"}), ["yards"]),
     (
@@ -126,17 +138,20 @@ STAT_ENTRIES: list[VocabularyEntry] = [
             is_fallback=True,
         ),
         [
-            "usage|volume|workload|involved|involvement|(?:more|less) work",
+            "usage|volume|workload|(?:involved|involvement)(?: in the offense)?|(?:more|less) work",
             "(?:get|gets|see|sees) the ball",
         ],
     ),
-    (refer_to_stat("passAtt", is_fallback=True), ["(?:throw|threw|pass)(?: for| the ball| it)?"]),
     (
-        refer_to_stat("rushAtt", is_fallback=True),
+        build_stat_reference("passAtt", is_fallback=True),
+        ["(?:throw|threw|pass)(?: for| the ball| it)?"],
+    ),
+    (
+        build_stat_reference("rushAtt", is_fallback=True),
         ["(?:run|ran|(?<!with )(?<!without )rush)(?: for| the ball| it)?"],
     ),
-    (refer_to_stat("rec", is_fallback=True), ["catch|caught|hauls? in"]),
-    (refer_to_stat("fpPpr", is_fallback=True), [f"{_PPR} {_LEAGUE}"]),
-    (refer_to_stat("fpHalfPpr", is_fallback=True), [f"{_HALF_PPR} {_LEAGUE}"]),
-    (refer_to_stat("fpStandard", is_fallback=True), [f"{_STANDARD} {_LEAGUE}"]),
+    (build_stat_reference("rec", is_fallback=True), ["catch|caught|hauls? in"]),
+    (build_stat_reference("fpPpr", is_fallback=True), [f"{_PPR} {_LEAGUE}"]),
+    (build_stat_reference("fpHalfPpr", is_fallback=True), [f"{_HALF_PPR} {_LEAGUE}"]),
+    (build_stat_reference("fpStandard", is_fallback=True), [f"{_STANDARD} {_LEAGUE}"]),
 ]

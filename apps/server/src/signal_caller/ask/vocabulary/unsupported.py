@@ -44,6 +44,7 @@ PATTERNS_BY_DECLINE = {
     Decline("One player at a time", f"We don’t rank or group players. {HOW_TO_ASK}"): [
         "who|which (?:players?|qbs?|rbs?|wrs?|tes?|teams?|kickers?|receivers?)",
         "rank|ranks|rankings?|leaders?|sleepers?|players|rookies",
+        "(?:leading|leads?) the (?:league|nfl|team)",
         "qbs|rbs|wrs|tes|kickers|(?:wide )?receivers|running backs|tight ends",
     ],
     _build_missing_data_decline("Coverage and defensive schemes are not in the dataset."): [
@@ -70,6 +71,8 @@ PATTERNS_BY_DECLINE = {
     _build_missing_data_decline("The game clock is not in the dataset. Try a quarter or a half."): [
         r"garbage time|crunch time|clutch|(?:(?:last|final) )?\d+ minutes?(?: drills?| warning)?",
         "(?:late|early) in (?:the |a )?games?|(?:opening|1st|final|last) drives?",
+        "(?:during|most of|heat of) the game|mid ?game",
+        "going into(?= (?:the )?(?:2nd|3rd|4th|halftime|overtime) )",
     ],
     _build_missing_data_decline(
         "Final scores are not in the dataset. Try wins, losses or “when trailing by 10 or more”."
@@ -87,11 +90,15 @@ PATTERNS_BY_DECLINE = {
         "winter|summer|spring|autumn|in (?:the )?fall",
         "(?:late|early|later|earlier|mid)(?: in)?(?: the)? seasons?|down the stretch",
         "(?:start|end|beginning) of (?:the )?seasons?",
+        r"\w+ (?:half|quarter) of (?:his )?career|\w+ quarter of (?:the )?\d{4}",
     ],
     _build_missing_data_decline("We pick games by season or week, not by {words}."): [
         r"(?:last|past|previous|1st|recent|final)(?: \d+| few| couple(?: of)?)? (?:games?|starts)",
         r"(?:last|past|previous|recent|final)(?: \d+| few| couple(?: of)?)? weeks?",
         "last (?:night|sunday|monday|thursday)(?: night)?|yesterday|lately|recently",
+        r"(?:by|as of|going into) \d{4}|every other game",
+        r"since week \d+(?: of| in)? (?:\d{4}|last season)",
+        r"his (?:last|final)(?: \d)? seasons? (?:with|as)",
     ],
     _build_missing_data_decline("Kickoff times are not in the dataset, apart from prime time."): [
         r"\d+ (?:am|pm|oclock)|noon|mornings?|national tv|nationally televised|island games?",
@@ -115,7 +122,8 @@ PATTERNS_BY_DECLINE = {
         "questionable|doubtful|limited|banged up|hobbled|injury report",
         "hamstring|ankle|knee|acl|achilles|concussions?|surgery",
         "(?:after|since|before|from|off|post|pre|through) (?:an |the |his )?injury",
-        "(?:plays|playing|played) (?:hurt|injured)(?= , | $)",
+        "(?:plays|played) (?:hurt|injured)|sick|not play much",
+        "playing (?:hurt|injured)(?= (?:,|at|on|in|vs|against|with|without) | $)",
     ],
     _build_missing_data_decline("Coaches, contracts and linemen are not in the dataset."): [
         "coach|coaches|coaching|coordinators?|oc|play ?caller|contract(?: season)?",
@@ -123,7 +131,7 @@ PATTERNS_BY_DECLINE = {
     ],
     _build_missing_data_decline("Depth charts are not in the dataset. Try “without” a teammate."): [
         "(?:the |a )?(?:lead|leading|starting|top) (?:back|role|rb|wr|receiver|rusher)",
-        "starters?|depth chart|committee",
+        "starters?|depth chart|committee|as (?:an?|the) (?:alpha|workhorse|bellcow|handcuff)",
     ],
     Decline("Say who you mean", "Use a name in place of {words}."): [
         "(?:backup|back up|rookie|new|old|another|2nd string) (?:qbs?|rb|wr)|backups?",
@@ -132,6 +140,13 @@ PATTERNS_BY_DECLINE = {
     Decline("Which weather do you mean?", "Try cold, heat, wind, or rain and snow."): [
         "(?:bad|good|poor|nice|inclement|nasty|ugly|rough|harsh|fair|clear) (?:weather|conditions)",
         "weather|the elements|sunny|cloudy|fog|foggy|humid|humidity|storms?|wind ?chill",
+    ],
+    _build_missing_data_decline("Our weather data doesn’t tell rain from snow."): [
+        "rain (?:but )?not snow|snow (?:but )?not rain",
+    ],
+    Decline("We don’t look up single games", HOW_TO_ASK): [
+        r"(?:best|worst|biggest) game|(?:most|fewest)(?=(?: \w+){1,2} in a game )",
+        r"how did(?=(?: \w+){1,3} do (?:on )?(?:sun|mon|thurs|satur)day(?: night)?(?: ,)* $)",
     ],
     Decline("Use Fahrenheit", "Our temperatures are in °F. Try “under 40 degrees”."): [
         "celsius|(?<=degrees )c",
@@ -145,14 +160,19 @@ PATTERNS_BY_DECLINE = {
         "(?:completions?|comp|cmp|catch|success|drop|win|winning|tds|int|fg|field goal) (?:%|rate)",
         "yards after (?:the )?(?:catch|contact)|(?:broken|missed) (?:tackles|kicks|field goals)",
         "sacks?|sacked|tackles|turnovers?|dropbacks|incompletions|punts?|penalties|drops",
-        "(?<!on )1st downs|(?:kick |punt )?return (?:yards|tds)|all purpose yards|pick 6",
+        "(?<!on )1st downs|for a 1st down",
+        "(?:kick |punt )?return (?:yards|tds)|all purpose yards|pick 6",
         "accuracy|accurate|efficiency|efficient|longest|(?:big|explosive) plays|conversions?",
         "(?<!track )record|how often|how many (?:games|times|wins)|ceiling|floor|consistency",
+        r"(?:how many|number of) (?:(?:\w+ ){0,2}games|losses|plays)|win loss(?! splits?)",
+        "(?:boom|bust) (?:games|rate)|(?<!just )(?<!or )variance|consistent|faster|slower",
+        "gets? hit|(?:gets? )?(?:hurt|injured) more|(?:drop|slip|trail) more|as a runner",
     ],
     _build_missing_data_decline("We can’t tell which games count as {words}."): [
         "(?:big|huge|important|meaningful|must win|best|worst|tough|easy) (?:games|spots|moments)",
         "in (?:a |his )?(?:good|bad|big|great) games?|super ?bowls?|wild ?card|pre ?season",
         f"(?:in|on|for) (?:an? )?(?:{_QUALITY}|bigger) (?:offenses?|situations?|spots?|role|form)",
         "divisional round|championship(?: games?)?|when it (?:matters|counts)",
+        "at his (?:best|worst)(?= , | $)",
     ],
 }

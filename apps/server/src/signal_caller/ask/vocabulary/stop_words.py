@@ -4,6 +4,8 @@ A word that can carry a condition ("after", "early", "new", "teams") does not be
 it declines the question instead of being dropped.
 """
 
+from signal_caller.ask.vocabulary.cues import EFFECT_PHRASES
+
 _GRAMMAR = """
     , a about across all also although always am among an and any are as at be because been being
     between both but by can could cuz did do does doing done during each either even ever every for
@@ -31,24 +33,26 @@ _PERFORMANCE = """
 """
 
 _CHANGE = """
-    advantage affected affecting amazing awful bad badly beast benefit benefited benefits benefitted
-    best better big bigger bit boom booms boost boosted boosts bother bothers breakout bump bust
-    change changed changes changing choke chokes climb climbs cooked crater craters crazy crumble
-    crumbles crush crushes dangerous decline declined declines decrease decreased decreases deliver
-    delivers depend dependent depends destroy destroys dip dipped dips disappear disappears dominant
-    dominate dominated dominates downgrade downtick drop dropoff dropped dud eat eats edge effect
-    effective effects elite equal equally erupt erupts excel excels explode explodes factor fade
-    fades fall falls faster feast feasted feasts fell fewer flop flops fold folds garbage god good
-    great grow grows hate hates helped higher horrible huge impacted improve improved improvement
-    improves increase increased increases influence influences insane issue issues jump jumped jumps
-    kill kills king legendary less lethal likes lot lots loves lower machine major many massive
-    matter mattered matters merchant mid monster more most much nuts own owns plummet plummets poor
-    poorly prefer prefers problem problems pumpkin regress regresses reliable rise rises rose same
-    shine shines shrink shrinks similar skyrocket skyrockets slower slows smaller smash smashes soar
-    soars solid spike spiked spikes star stink stinks stronger struggle struggled struggles
-    struggling stud success successful suck sucked sucks suffer suffered suffers surge surges tanked
-    tanks terrible thrive thrived thrives torch torches trash unplayable unstoppable upgrade uptick
-    useless vanish vanishes washed weaker well woes worse worst
+    additional advantage affected affecting allergic amazing awful bad badly beast benefit benefited
+    benefits benefitted best better big bigger bit boom booms boost boosted boosts bother bothers
+    breakout bump bust change changed changes changing choke chokes climb climbs comfortable cooked
+    crater craters crazy crumble crumbles crush crushes dangerous decline declined declines decrease
+    decreased decreases deliver delivers delta depend dependent depends destroy destroys
+    differential dip dipped dips disappear disappears discrepancy disparity dominant dominate
+    dominated dominates downgrade downtick drop dropoff dropped dud eat eats edge effect effective
+    effects elite enjoy enjoys equal equally erupt erupts excel excels explode explodes extent extra
+    factor fade fades fall falls feast feasted feasts fell fewer flop flops fold folds fraud garbage
+    goat god good great greater grow grows hate hates helped higher horrible huge impacted improve
+    improved improvement improves increase increased increases inferior influence influences insane
+    issue issues jump jumped jumps kill kills king legendary less lethal likes lot lots loves lower
+    machine major many massive matter mattered matters merchant mid monster more most much negative
+    negatively nuts own owns plummet plummets poor poorly positive positively prefer prefers problem
+    problems pumpkin regress regresses reliable rise rises rose same shine shines shrink shrinks
+    similar skyrocket skyrockets slows smaller smash smashes soar soars solid spike spiked spikes
+    star stink stinks stronger struggle struggled struggles struggling stud success successful suck
+    sucked sucks suffer suffered suffers superior surge surges tanked tanks terrible thrive thrived
+    thrives torch torches trash unplayable unstoppable upgrade uptick useless vanish vanishes washed
+    weak weaker well woes worse worst
 """
 
 _CONVERSATION = """
@@ -57,17 +61,17 @@ _CONVERSATION = """
     claim claims closer coincidence concern concerned confirm consistently correct curious dad damn
     debate definitely especially everybody everyone exactly examine examining expect experts explain
     explained exploring fact false far feel feels felt fiction find fluke folks fr friend generally
-    genuinely guys happen happened happens hear heard hearing heck hell hello hey hi hmm honest
-    honestly hype idea idk imo info insists interested kind kinda know knows leaguemate legit let
-    lets like literally lmao lol man maybe meaningfully measurably myth narrative need needs nervous
-    ngl noise notice noticeably noticed now often ok okay overblown people please pls plz podcast
-    possibly pretty probably prove pull question quick quite random read real really reason reddit
-    remember revisiting right roughly said say saying says seem seemed seems serious seriously
-    settle show showed shown shows signal significant significantly slightly somebody someone
-    something sort sorta specifically story stuff supposedly sure swear swears talk talking tbh tell
-    telling tells tend tended tends test thank thanks theory thing things think thinks thought
-    thoughts thx told true truly trust truth try trying twitter ty typically uh um usually verify
-    very wait want wanted way wonder wondered wondering worried worry wrong wtf yeah yes yo
+    genuinely gimme guys happen happened happens hear heard hearing heck hell hello hey hi hmm
+    honest honestly hype idea idk imo info insists interested kind kinda know knows leaguemate legit
+    lemme let lets like literally lmao lol man maybe meaningfully measurably myth narrative need
+    needs nervous ngl noise notice noticeably noticed now often ok okay overblown people please pls
+    plz podcast possibly pretty probably prove pull question quick quite random read real really
+    reason reddit remember revisiting right roughly said say saying says seem seemed seems serious
+    seriously settle show showed shown shows signal significant significantly slightly somebody
+    someone something sort sorta specifically story stuff supposedly sure swear swears talk talking
+    tbh tell telling tells tend tended tends test thank thanks theory thing things think thinks
+    thought thoughts thx told true truly trust truth try trying twitter ty typically uh um usually
+    verify very wait want wanted way wonder wondered wondering worried worry wrong wtf yeah yes yo
 """
 
 _COMMENTARY = """
@@ -101,32 +105,33 @@ _COMMENTARY = """
     reliably reliant relies rely report reputation research respond responds reveal reveals review
     ridiculous risky roast roasts roommate rostered rostering rough routinely ruin ruins rumor safe
     sag sags scared secret secretly seemingly sense sharp sharply sheet shift shifts shred shreds
-    shrivel sick simple simply sincerely slide slides slip slips small somehow sometimes somewhat
-    sorry sound sounds specific spreadsheet startable stash stashed stereotype strictly
-    stuck study stupid substantial substantially suddenly suggest suggests summary super support
-    supports supposed surely surprising survive survives suspect swing swings table tables takeaway
-    takeaways tale tallies tally testing thinking thread threat thriving tiny tired tldr torched
-    totally traditionally translate translates trope trustworthy truther truthers tweet typical ugh
+    shrivel simple simply sincerely slide slides slip slips small somehow sometimes somewhat sorry
+    sound sounds specific spreadsheet startable stash stashed stereotype strictly stuck study stupid
+    substantial substantially suddenly suggest suggests summary super support supports supposed
+    surely surprising survive survives suspect swing swings table tables takeaway takeaways tale
+    tallies tally testing thinking thread threat thriving tiny tired tldr torched totally
+    traditionally translate translates trope trustworthy truther truthers tweet typical ugh
     underperform underperformed underperforms underrated understand usable use uses utilized valid
     valuable variance varies vary verdict version viable video visualize warranted watch watched
     watching weapon weird wife wild wildly wilt wilts wisdom workhorse wreck wrecks yield yields
     yourself
 """
 
-HARMLESS_WORDS = frozenset(
-    f"{_GRAMMAR} {_PERFORMANCE} {_CHANGE} {_CONVERSATION} {_COMMENTARY}".split()
-)
+STOP_WORDS = frozenset(f"{_GRAMMAR} {_PERFORMANCE} {_CHANGE} {_CONVERSATION} {_COMMENTARY}".split())
 
-# After an opener, only links are harmless until the condition itself: "when [he gets] 20 carries".
+# After an opener, only links are ignored until the condition itself: "when [he gets] 20 carries".
 CONDITION_OPENERS = frozenset(
     {"when", "whenever", "while", "where", "with", "during", "under", "if"}
 )
 _LINKING_WORDS = """
-    actually compared comparing conditions draws earns fantasy game games get gets getting given go
-    goes going got kicking kicks offense pretty really receives saw see seeing sees super team very
+    actually compared comparing conditions draws earns fantasy fed finishes forced game games get
+    gets getting given go goes going got handles kicking kicks logs offense pretty really receives
+    saw see seeing sees super team very
 """
 _WEATHER_LINKS = {"weather is", "weather was", "weather gets", "weather turns"}
 CONDITION_LINKS = frozenset(f"{_GRAMMAR} {_LINKING_WORDS}".split()) | _WEATHER_LINKS
+# After "in", these state a condition ("in [brutal] games"), unlike "a drop in [production]".
+EVALUATIVE_WORDS = frozenset(f"{_CHANGE} {_COMMENTARY}".split())
 
 _WELL = "(?:(?:as|so|that|very|too|nearly as|any) )?(?:well|good|great|effective|productive|bad)"
 _POSITION = "(?:qb|rb|wr|te|receiver|(?:running )?back|tight end|kicker)"
@@ -144,6 +149,9 @@ _IDIOMS = [
     "lights out|night and day|hot take|bell cow|home sweet|dome sweet|long story short",
     "(?:or|just|bad|good|dumb|pure) luck|(?:this|that|quick) 1|1st of all|in advance",
     "in general|in terms of|when it comes to|how does|how come|out of curiosity",
+    "in (?:particular|reality|detail|my opinion)|side by side|paired(?= with )",
+    "(?<=in )weeks(?= (?:with|without|when|where) )",
+    *sorted(EFFECT_PHRASES),
     "(?:is|are) (?:it|that|this) accurate|(?:does|can|did) he post",
     "(?:friend|buddy|guy|someone|anyone|player|receiver|qb) who",
     "(?:wonder|wondering|know|see|seeing|curious|check|test|ask|asking|idea|confirm|me) if",
@@ -163,7 +171,7 @@ _PHRASAL_VERBS = [
     "(?:fall|falls|fell|falling) (?:off(?: a cliff)?|apart)|(?:better|worse) off",
     "turns? into|comes? alive|(?:takes?|took|taking) (?:over|a hit)|mess(?:es)? with",
     "(?:production|scoring|value|output|it|he) (?:really )?drops|(?<=share )drops",
-    "(?:hurt|helped|started) by|catching (?:passes|balls) from",
+    "started by|catching (?:passes|balls) from",
     "(?:shares?|shared|sharing|splitting) (?:the|a) (?:field|backfield)(?= with )",
     "since(?= (?:he )?(?:joining|joined) )",
 ]
@@ -183,6 +191,8 @@ _FANTASY_CONTEXT = [
     f"a {_JUDGMENT} (?:fantasy )?(?:{_POSITION}|play)|the same {_POSITION}",
     rf"(?:my|an?) {_RANKED_POSITION}|my flex|\d\d? (?:team|man)(?! points)",
     "(?:trading|traded) for|drafted|picked up|acquired",
+    "part of the offense|offense (?:feeds?|uses?|leans? on)",
+    "my (?:fantasy |dynasty )?(?:team|opponent)|league winner|(?:higher or lower|lower or higher)",
 ]
 
-HARMLESS_PATTERNS = _IDIOMS + _PHRASAL_VERBS + _NEGATIONS + _FANTASY_CONTEXT
+STOP_PHRASE_PATTERNS = _IDIOMS + _PHRASAL_VERBS + _NEGATIONS + _FANTASY_CONTEXT
