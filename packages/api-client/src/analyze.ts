@@ -11,7 +11,7 @@ import type {
 } from "./schema";
 
 /** Gives a phone that is changing networks time to reconnect. */
-export const RETRY_DELAY_MS = 1000;
+const RETRY_DELAY_MS = 1000;
 
 export interface AnalysisProgress {
   /** The last completed step. */

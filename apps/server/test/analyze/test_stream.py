@@ -52,10 +52,10 @@ def test_retry_is_served_at_the_limit_and_not_counted_twice(free_client):
     assert get_used_run_count(free_client) == 5
 
 
-def test_key_reused_with_another_spec_reveals_no_coefficient(free_client):
+def test_key_reused_with_another_spec_is_refused(free_client):
     run_analysis(free_client, build_spec(), KEY_HEADER)
 
-    events = read_events(free_client, build_spec(fields=["week"]), KEY_HEADER)
+    spec = build_spec(fields=["week"])
+    response = free_client.post("/analyze/run", json=spec, headers=KEY_HEADER)
 
-    assert [name for name, _ in events] == ["step", "step", "error"]
-    assert events[-1][1]["code"] == "idempotency_key_reused"
+    assert (response.status_code, response.json()["code"]) == (409, "idempotency_key_reused")

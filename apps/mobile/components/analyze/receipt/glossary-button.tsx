@@ -1,7 +1,6 @@
-import { Heading, IconButton, InfoIcon, ListCard, Sheet, Text, YStack } from "@signal-caller/ui";
-import { useState } from "react";
+import { DefinitionsButton } from "../../results/definitions-button";
 
-const DEFINITIONS = {
+const DESCRIPTIONS_BY_TERM = {
   Effect:
     "How much the stat differed per unit of a predictor, or against the baseline, with the other predictors held equal.",
   "95% range":
@@ -16,30 +15,11 @@ const DEFINITIONS = {
   VIF: "How much a predictor overlaps with the others. Over 10, their effects are hard to tell apart.",
 };
 
+const DEFINITIONS = Object.entries(DESCRIPTIONS_BY_TERM).map(([term, description]) => ({
+  term,
+  description,
+}));
+
 export function GlossaryButton() {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <IconButton
-        icon={InfoIcon}
-        size="small"
-        tone="muted"
-        label="Explain these numbers"
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Reading this receipt">
-        <ListCard>
-          {Object.entries(DEFINITIONS).map(([term, definition]) => (
-            <YStack key={term} gap="$xs" paddingVertical="$md">
-              <Heading>{term}</Heading>
-              <Text tone="muted">{definition}</Text>
-            </YStack>
-          ))}
-        </ListCard>
-        <Text variant="caption" tone="muted" textAlign="center">
-          A model describes past games. It doesn’t show a cause or predict the next one.
-        </Text>
-      </Sheet>
-    </>
-  );
+  return <DefinitionsButton title="Reading this receipt" definitions={DEFINITIONS} />;
 }

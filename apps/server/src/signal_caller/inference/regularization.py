@@ -139,7 +139,7 @@ def _solve_ridge(covariances: FloatArray, strength: float) -> FloatArray:
     gram_matrices, cross_covariances = covariances[:, :-1, :-1], covariances[:, :-1, -1:]
     # A resample's Gram matrix can be singular, and a smaller strength would be lost to rounding.
     diagonal = max(strength, MIN_VARIANCE) * np.eye(gram_matrices.shape[1])
-    return np.linalg.solve(gram_matrices + diagonal, cross_covariances)[..., 0]
+    return np.linalg.solve(gram_matrices + diagonal, cross_covariances)[..., 0].astype(np.float64)
 
 
 def _build_equivalent_columns(covariances: FloatArray) -> FloatArray:
