@@ -64,8 +64,7 @@ test.describe("Elite", () => {
 
     await runScenario(page);
 
-    await expect(getVisibleText(page, /At 99°F or less/)).toBeVisible();
-    await expect(getVisibleText(page, /With 2 or more targets/)).toBeVisible();
-    await expect(getVisibleText(page, /In Q4/)).toBeVisible();
+    const expectedText = "At 99°F or less · With 2 or more targets · In Q4";
+    await expect(getVisibleText(page, expectedText)).toBeVisible();
   });
 });

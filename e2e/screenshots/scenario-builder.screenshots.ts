@@ -105,7 +105,7 @@ test("prefilled by Ask", async ({ page, capture }) => {
   await capture("builder-locked-filter");
 });
 
-test("running", async ({ page, api, capture }) => {
+test("running", async ({ page, capture }) => {
   await page.goto("/scenario/new");
   await pickPlayer(page, "Micah Thornbury");
   await pickTeammate(page, "Darius Kingsley Jr.");
@@ -117,7 +117,6 @@ test("running", async ({ page, api, capture }) => {
   await setOffline(page, false);
 
   await failRequests(page, "/scenario/run");
-  const runRequest = page.waitForRequest("**/scenario/run");
   await getRunButton(page).click();
   await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
   await capture("builder-run-failed");
@@ -126,15 +125,35 @@ test("running", async ({ page, api, capture }) => {
   await page.getByRole("button", { name: "Try again" }).click();
   await expect(getRunButton(page)).toHaveAttribute("aria-busy", "true");
   await capture("builder-running");
+});
 
-  const data = (await runRequest).postDataJSON();
-  await Promise.all(Array.from({ length: 5 }, () => api.post("/scenario/run", { data })));
-  await page.reload();
-  await pickPlayer(page, "Xavier Pemberton");
-  await pickSplit(page, "Dome or outdoor");
-  await expect(getVisibleText(page, /^Dome: /)).toBeVisible();
-  await expect(page.getByRole("button", { name: "Limit reached" })).toBeVisible();
-  await capture("builder-limit-reached");
+test("unopened result", async ({ page, capture }) => {
+  await page.goto("/scenario/new");
+  await pickPlayer(page, "Micah Thornbury");
+  await pickTeammate(page, "Darius Kingsley Jr.");
+  await page.route("**/scenario/run", async (route) => {
+    await page.getByRole("button", { name: "Back", exact: true }).click();
+    await route.continue();
+  });
+
+  await getRunButton(page).click();
+  await expect(getVisibleText(page, "Your result is ready in New Scenario")).toBeVisible();
+  await page.getByRole("button", { name: "New Scenario" }).click();
+  await expect(page.getByRole("button", { name: "Thornbury without Kingsley" })).toBeVisible();
+  await capture("builder-unopened-result");
+});
+
+test.describe("at the limit", () => {
+  test.use({ usedRuns: { scenarioRuns: 5 } });
+
+  test("limit reached", async ({ page, capture }) => {
+    await page.goto("/scenario/new");
+    await pickPlayer(page, "Xavier Pemberton");
+    await pickSplit(page, "Dome or outdoor");
+    await expect(getVisibleText(page, /^Dome: /)).toBeVisible();
+    await expect(page.getByRole("button", { name: "Limit reached" })).toBeVisible();
+    await capture("builder-limit-reached");
+  });
 });
 
 test("loading", async ({ page, capture }) => {

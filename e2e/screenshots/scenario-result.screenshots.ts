@@ -1,6 +1,6 @@
 import { getVisibleText, setOffline } from "../support/app";
 import { expect, test } from "../support/fixtures";
-import { getDialog, pickPlayer, pickSplit } from "../support/scenario-builder";
+import { getDialog, openFiltersSheet, pickPlayer, pickSplit } from "../support/scenario-builder";
 import {
   editScenario,
   getResultCard,
@@ -56,6 +56,14 @@ test("help and share image", async ({ page, capture }) => {
   await page.getByRole("button", { name: "Share as image" }).click();
   await expect(getDialog(page, "Share as image")).toBeVisible();
   await capture("result-share-image");
+});
+
+test("filters", async ({ page, capture }) => {
+  const sheet = await openFiltersSheet(page);
+  await sheet.getByRole("checkbox", { name: "Home" }).click();
+  await sheet.getByRole("button", { name: "Apply 1 filter" }).click();
+  await runWithWithout(page, "Devin Okonkwo", "Marcus Fairbanks");
+  await capture("result-filters");
 });
 
 test("splits", async ({ page, capture }) => {

@@ -55,7 +55,6 @@ export async function pickTeammate(page: Page, name: string): Promise<void> {
 
 export async function pickSplit(page: Page, fieldLabel: string): Promise<void> {
   const picker = await openSplitPicker(page);
-  // A row reads "Your pick" until the player's levels, which supply its default, have loaded.
-  await picker.getByRole("radio", { name: new RegExp(`^${fieldLabel}, (?!Your pick)`) }).click();
+  await picker.getByRole("radio", { name: new RegExp(`^${fieldLabel}, `) }).click();
   await expect(picker).toBeHidden();
 }

@@ -1,9 +1,10 @@
 import type { ParseReply } from "@signal-caller/api-client/schema";
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { getScenarioDraft } from "../../lib/scenario/draft-store";
 import { buildErrorBody, fakeApi } from "../../test/fake-api";
 import { buildPlayer } from "../../test/fixtures/core";
+import { pressControl } from "../../test/press";
 import { advanceTime, getCurrentHref, renderScreen } from "../../test/render";
 import { AskScreen } from "./ask-screen";
 
@@ -35,14 +36,10 @@ async function typeQuestion(question: string) {
   await fireEvent.changeText(screen.getByLabelText("Your question"), question);
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
 async function submitQuestion(question = QUESTION) {
   await renderScreen(<AskScreen />);
   await typeQuestion(question);
-  await pressButton("Build my Scenario");
+  await pressControl("button", "Build my Scenario");
 }
 
 function getRequestBodies() {
@@ -103,7 +100,7 @@ test("a suggestion replaces the declined question", async () => {
   fakeApi.onPost("/ask").replyOnce(200, SUPPORTED_REPLY);
   await submitQuestion("Kyren when favored");
 
-  await pressButton(QUESTION);
+  await pressControl("button", QUESTION);
 
   await waitForBuilder();
   expect(getRequestBodies()[1]).toEqual({ question: QUESTION });
@@ -116,8 +113,8 @@ test("each chosen player is sent back with the question", async () => {
   fakeApi.onPost("/ask").replyOnce(200, SUPPORTED_REPLY);
   await submitQuestion("Williams without Williams");
 
-  await pressButton(/^Kyren Williams/);
-  await pressButton(/^Caleb Williams/);
+  await pressControl("button", /^Kyren Williams/);
+  await pressControl("button", /^Caleb Williams/);
 
   await waitForBuilder();
   expect(getRequestBodies()[2]).toEqual({
@@ -131,7 +128,7 @@ test("an example is submitted with one tap", async () => {
   fakeApi.onPost("/ask").reply(200, SUPPORTED_REPLY);
   await renderScreen(<AskScreen />);
 
-  await pressButton(QUESTION);
+  await pressControl("button", QUESTION);
 
   await waitForBuilder();
   expect(getRequestBodies()).toEqual([{ question: QUESTION }]);
@@ -173,7 +170,7 @@ test("a failed request keeps the question for another try", async () => {
   await submitQuestion();
   expect(await screen.findByText(/Something went wrong on our side/)).toBeOnTheScreen();
 
-  await pressButton("Try again");
+  await pressControl("button", "Try again");
 
   await waitForBuilder();
   expect(getRequestBodies()[1]).toEqual({ question: QUESTION });

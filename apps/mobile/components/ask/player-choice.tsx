@@ -1,7 +1,7 @@
 import type { PlayerSummary } from "@signal-caller/api-client/schema";
-import { formatSpan, joinDetails, ListCard, playSelectionHaptic } from "@signal-caller/ui";
+import { ListCard, playSelectionHaptic } from "@signal-caller/ui";
 
-import { formatPlayerDetails, PlayerRow } from "../players/player-row";
+import { formatCareerDetails, PlayerRow } from "../players/player-row";
 
 interface PlayerChoiceProps {
   candidates: PlayerSummary[];
@@ -20,10 +20,7 @@ export function PlayerChoice({ candidates, onChoose }: PlayerChoiceProps) {
         <PlayerRow
           key={player.id}
           player={player}
-          subtitle={joinDetails(
-            formatPlayerDetails(player),
-            formatSpan([player.firstSeason, player.lastSeason]),
-          )}
+          subtitle={formatCareerDetails(player)}
           onPress={() => handlePress(player.id)}
         />
       ))}

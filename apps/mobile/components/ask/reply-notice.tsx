@@ -1,10 +1,10 @@
 import { FadeIn, Notice, Text, UsersIcon } from "@signal-caller/ui";
 
 import { getErrorMessage } from "../../lib/api/error-message";
-import type { Ask } from "../../lib/ask/use-ask";
+import type { AskState } from "../../lib/ask/use-ask";
 
 /** Says why no Scenario opened or, before any reply, what to ask. */
-export function ReplyNotice({ error, decline }: Pick<Ask, "error" | "decline">) {
+export function ReplyNotice({ error, decline }: Pick<AskState, "error" | "decline">) {
   if (error) {
     return <Notice variant="error" message={getErrorMessage(error)} />;
   }

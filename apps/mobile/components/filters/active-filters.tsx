@@ -2,7 +2,7 @@ import type { Catalog, FilterSet } from "@signal-caller/api-client/schema";
 import { Chip, ChipGroup, LockIcon, TextLink, XIcon, XStack, YStack } from "@signal-caller/ui";
 
 import { findField } from "../../lib/filters/catalog";
-import { getItemValues, hasEliteFilter } from "../../lib/filters/filter-set";
+import { findLockedField, getItemValues } from "../../lib/filters/filter-set";
 import { formatFilter } from "../../lib/filters/wording";
 import { openPaywall } from "../../lib/navigation/open-paywall";
 import { useIsElite } from "../../lib/session/session-store";
@@ -16,6 +16,7 @@ interface ActiveFiltersProps {
 /** A removable chip for each filter. A Free user's Elite filters are marked as locked. */
 export function ActiveFilters({ catalog, filters, onChange }: ActiveFiltersProps) {
   const isElite = useIsElite();
+  const lockedField = findLockedField(catalog, filters, isElite);
 
   const chips = filters.items.map((item) => {
     const field = findField(catalog, item.field);
@@ -37,7 +38,7 @@ export function ActiveFilters({ catalog, filters, onChange }: ActiveFiltersProps
   return (
     <YStack paddingBottom="$md">
       <ChipGroup label="Active filters">{chips}</ChipGroup>
-      {!isElite && hasEliteFilter(catalog, filters) && (
+      {lockedField && (
         <XStack>
           <TextLink label="Unlock with Elite" onPress={() => openPaywall("filters")} />
         </XStack>

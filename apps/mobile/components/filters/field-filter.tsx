@@ -59,7 +59,15 @@ export function FieldControl({ field, player, value, onChange }: FieldFilterProp
     return <RangeFilter field={field} values={values} onChange={changeValues} />;
   }
   const scope = player && getPlayerScope(player, value);
-  return <LevelSelect field={field} scope={scope} values={values} onChange={changeValues} />;
+  return (
+    <LevelSelect
+      optionRole="checkbox"
+      field={field}
+      scope={scope}
+      values={values}
+      onChange={changeValues}
+    />
+  );
 }
 
 /** One field's control with its label and hint, or the reason that it is unavailable. */

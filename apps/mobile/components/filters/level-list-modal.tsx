@@ -12,13 +12,16 @@ import type { LevelOption } from "../../lib/filters/levels";
 import { isNameMatch } from "../../lib/players/name-match";
 import { SearchModal } from "../players/search-modal";
 
+export type OptionRole = "radio" | "checkbox";
+
 interface LevelListModalProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;
+  optionRole: OptionRole;
   options: LevelOption[];
   values: FieldValue[];
-  onToggle: (value: FieldValue) => void;
+  onSelect: (value: FieldValue) => void;
 }
 
 function getSortedMatches(options: LevelOption[], searchText: string): LevelOption[] {
@@ -27,12 +30,18 @@ function getSortedMatches(options: LevelOption[], searchText: string): LevelOpti
     .sort((first, second) => first.label.localeCompare(second.label));
 }
 
-/** A searchable checklist, for a field with too many levels for chips. */
-export function LevelListModal({ options, values, onToggle, ...modalProps }: LevelListModalProps) {
+/** A searchable list, for a field with too many levels for chips. */
+export function LevelListModal({
+  optionRole,
+  options,
+  values,
+  onSelect,
+  ...modalProps
+}: LevelListModalProps) {
   return (
     <SearchModal
       searchLabel="Search by name"
-      footer={<Button label="Done" onPress={modalProps.onClose} />}
+      footer={optionRole === "checkbox" && <Button label="Done" onPress={modalProps.onClose} />}
       {...modalProps}
     >
       {(searchText) => (
@@ -41,11 +50,11 @@ export function LevelListModal({ options, values, onToggle, ...modalProps }: Lev
           getKey={(option) => String(option.value)}
           renderItem={({ value, label, gameCount }) => (
             <ListRow
-              role="checkbox"
+              role={optionRole}
               title={label}
               subtitle={gameCount === undefined ? undefined : formatCount(gameCount, "game")}
               isSelected={values.includes(value)}
-              onPress={() => onToggle(value)}
+              onPress={() => onSelect(value)}
             />
           )}
           empty={

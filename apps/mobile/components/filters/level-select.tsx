@@ -22,9 +22,11 @@ import {
   toggleValue,
 } from "../../lib/filters/levels";
 import { QueryBoundary } from "../shell/query-boundary";
-import { LevelListModal } from "./level-list-modal";
+import { LevelListModal, type OptionRole } from "./level-list-modal";
 
 interface SelectionProps {
+  /** `radio` selects one level, and `checkbox` any number. */
+  optionRole: OptionRole;
   field: CatalogCategoricalField;
   values: FieldValue[];
   onChange: (values: FieldValue[]) => void;
@@ -35,6 +37,7 @@ function formatOption({ label, gameCount }: LevelOption): string {
 }
 
 function LevelChips({
+  optionRole,
   field,
   options,
   values,
@@ -43,18 +46,26 @@ function LevelChips({
   const [isListOpen, setIsListOpen] = useState(false);
   const isCompact = useIsCompact();
   const chipOptions = getChipOptions(options, values);
-  const toggleLevel = (value: FieldValue) => onChange(toggleValue(values, value));
+
+  function selectLevel(value: FieldValue) {
+    if (optionRole === "checkbox") {
+      onChange(toggleValue(values, value));
+    } else {
+      onChange([value]);
+      setIsListOpen(false);
+    }
+  }
 
   if (options.length === 0) {
     return <Text tone="muted">He has no games in these seasons.</Text>;
   }
   return (
     <>
-      <ChipGroup label={field.label}>
+      <ChipGroup role={optionRole === "radio" ? "radiogroup" : "group"} label={field.label}>
         {chipOptions.map((option) => (
           <Chip
             key={String(option.value)}
-            role="checkbox"
+            role={optionRole}
             label={
               isCompact
                 ? joinDetails(option.label, option.gameCount?.toString())
@@ -62,7 +73,7 @@ function LevelChips({
             }
             accessibleName={formatOption(option)}
             isSelected={values.includes(option.value)}
-            onPress={() => toggleLevel(option.value)}
+            onPress={() => selectLevel(option.value)}
           />
         ))}
         {chipOptions.length < options.length && (
@@ -80,13 +91,14 @@ function LevelChips({
         title={field.label}
         options={options}
         values={values}
-        onToggle={toggleLevel}
+        optionRole={optionRole}
+        onSelect={selectLevel}
       />
     </>
   );
 }
 
-/** Selects any number of levels. Teams and quarterbacks are narrowed to the games of `scope`. */
+/** Selects levels of a field. Teams and quarterbacks are narrowed to the games of `scope`. */
 export function LevelSelect({ scope, ...props }: SelectionProps & { scope: PlayerScope | null }) {
   const { field, values } = props;
   const levelScope = hasPlayerLevels(field) ? scope : null;

@@ -1,10 +1,12 @@
 import type { Catalog, CatalogStat } from "@signal-caller/api-client/schema";
-import { Chip, ChipGroup, Section, Sheet, Text, TextLink } from "@signal-caller/ui";
+import { Chip, ChipGroup, Section, Sheet, Text, TextLink, useIsCompact } from "@signal-caller/ui";
 import { useState } from "react";
 
-import type { Position } from "../../lib/filters/catalog";
+import { findStat, type Position } from "../../lib/filters/catalog";
 import { setScoringStatId, useScoringStatId } from "../../lib/filters/scoring-store";
-import { getFeaturedStats, getSortedStats } from "../../lib/filters/stat-choices";
+import { getFeaturedStatIds, getSortedStats } from "../../lib/filters/stat-choices";
+
+const COMPACT_CHIP_COUNT = 2;
 
 interface StatPickerProps {
   catalog: Catalog;
@@ -26,11 +28,15 @@ export function StatPicker({
   onChange,
 }: StatPickerProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isCompact = useIsCompact();
   const preferredScoringStatId = useScoringStatId();
   const isScoringStat = (statId: string) => catalog.scoringStatIds.includes(statId);
   const isDisabled = (stat: CatalogStat) => isPlayLevel && stat.granularity === "game";
 
   const scoringStatId = isScoringStat(value) ? value : preferredScoringStatId;
+  const featuredIds = getFeaturedStatIds(catalog, position, scoringStatId);
+  const chipIds = new Set(isCompact ? featuredIds.slice(0, COMPACT_CHIP_COUNT) : featuredIds);
+  chipIds.add(value);
   const stats = getSortedStats(catalog, position);
   const sheetSections = [
     { title: "Fantasy points", stats: stats.filter((stat) => isScoringStat(stat.id)) },
@@ -64,7 +70,7 @@ export function StatPicker({
       action={<TextLink label="More stats" size="small" onPress={() => setIsSheetOpen(true)} />}
     >
       <ChipGroup role="radiogroup" label={label}>
-        {getFeaturedStats(catalog, position, scoringStatId, [value]).map(renderChip)}
+        {[...chipIds].flatMap((statId) => findStat(catalog, statId) ?? []).map(renderChip)}
       </ChipGroup>
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title="Pick a stat">
         {sheetSections.map((section) => (

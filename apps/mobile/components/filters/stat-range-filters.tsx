@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import type { CatalogField } from "../../lib/filters/catalog";
 import { getScoringStatId } from "../../lib/filters/scoring-store";
-import { getFeaturedStats } from "../../lib/filters/stat-choices";
+import { getFeaturedStatIds } from "../../lib/filters/stat-choices";
 import { FieldFilter, type FilterProps } from "./field-filter";
 
 /** Sliders for the featured and the filtered stats, and a chip that adds each of the others. */
@@ -11,7 +11,8 @@ export function StatRangeFilters({ fields, ...props }: FilterProps & { fields: C
   const { catalog, position, value } = props;
   const [visibleIds, setVisibleIds] = useState(() => {
     const filteredIds = value.filters.items.map((item) => item.field);
-    return getFeaturedStats(catalog, position, getScoringStatId(), filteredIds).map(({ id }) => id);
+    const featuredIds = getFeaturedStatIds(catalog, position, getScoringStatId());
+    return [...new Set([...featuredIds, ...filteredIds])];
   });
   const visibleFields = visibleIds.flatMap((id) => fields.filter((field) => field.id === id));
   const hiddenFields = fields.filter((field) => !visibleIds.includes(field.id));

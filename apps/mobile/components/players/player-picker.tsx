@@ -1,20 +1,12 @@
 import { MIN_SEARCH_LENGTH, usePlayerSearch } from "@signal-caller/api-client/players";
 import type { PlayerSummary } from "@signal-caller/api-client/schema";
-import {
-  EmptyState,
-  formatSpan,
-  joinDetails,
-  SearchIcon,
-  SearchXIcon,
-  Text,
-  VirtualList,
-} from "@signal-caller/ui";
+import { EmptyState, SearchIcon, SearchXIcon, Text, VirtualList } from "@signal-caller/ui";
 import type { ReactNode } from "react";
 import { useDebounce } from "use-debounce";
 
 import { addRecentPlayer, useRecentPlayers } from "../../lib/players/recent-players-store";
 import { QueryBoundary } from "../shell/query-boundary";
-import { formatPlayerDetails, PlayerRow } from "./player-row";
+import { formatCareerDetails, PlayerRow } from "./player-row";
 import { SearchModal, SearchSkeleton } from "./search-modal";
 
 const SEARCH_DELAY_MS = 200;
@@ -39,11 +31,7 @@ function PlayerList({ players, title, onSelect, ...listProps }: PlayerListProps)
       renderItem={(player) => (
         <PlayerRow
           player={player}
-          // The seasons distinguish players who share a name.
-          subtitle={joinDetails(
-            formatPlayerDetails(player),
-            formatSpan([player.firstSeason, player.lastSeason]),
-          )}
+          subtitle={formatCareerDetails(player)}
           hasChevron={false}
           onPress={() => onSelect(player)}
         />

@@ -1,5 +1,5 @@
 import type { PlayerSummary } from "@signal-caller/api-client/schema";
-import { Avatar, joinDetails, ListRow, type ListRowProps } from "@signal-caller/ui";
+import { Avatar, formatSpan, joinDetails, ListRow, type ListRowProps } from "@signal-caller/ui";
 
 interface PlayerRowProps extends Omit<ListRowProps, "title" | "leading"> {
   player: PlayerSummary;
@@ -7,6 +7,12 @@ interface PlayerRowProps extends Omit<ListRowProps, "title" | "leading"> {
 
 export function formatPlayerDetails(player: PlayerSummary): string {
   return joinDetails(player.position, player.team);
+}
+
+/** Adds the player's seasons, which distinguish players who share a name. */
+export function formatCareerDetails(player: PlayerSummary): string {
+  const seasonSpan = formatSpan([player.firstSeason, player.lastSeason]);
+  return joinDetails(formatPlayerDetails(player), seasonSpan);
 }
 
 export function PlayerRow({ player, ...rowProps }: PlayerRowProps) {

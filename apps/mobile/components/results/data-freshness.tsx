@@ -8,9 +8,11 @@ interface DataFreshnessProps {
 }
 
 export function DataFreshness({ scope, freshness }: DataFreshnessProps) {
+  // The label has a second part when the plays end at an earlier week than the games.
+  const label = freshness.label.replace(" · ", "\n");
   return (
     <Text variant="caption" tone="muted" textAlign="center">
-      {joinDetails(scope, freshness.label)}
+      {joinDetails(scope, label)}
     </Text>
   );
 }

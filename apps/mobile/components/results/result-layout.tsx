@@ -57,7 +57,6 @@ function ResultBar({ backgroundColor, title, action }: ResultBarProps) {
 export interface ResultViewProps extends ViewStateProps {
   /** A short name for the top bar, shown once the headline has scrolled away. */
   title?: string;
-
   /** Buttons with `fill`, laid out in a row at the bottom. */
   actions: ReactNode;
 }
@@ -71,6 +70,7 @@ export function ResultLayout({
   teamColor,
   eyebrow,
   headline,
+  filterLabels,
   title,
   headerAction,
   actions,
@@ -111,7 +111,12 @@ export function ResultLayout({
           height={OVERSCROLL_HEIGHT}
           backgroundColor={backgroundColor}
         />
-        <ResultHero teamColor={teamColor} eyebrow={eyebrow} headline={headline} />
+        <ResultHero
+          teamColor={teamColor}
+          eyebrow={eyebrow}
+          headline={headline}
+          filterLabels={filterLabels}
+        />
         <YStack gap="$md" paddingHorizontal="$lg" paddingTop="$md" paddingBottom="$lg">
           <SectionContext value={sectionState}>{children}</SectionContext>
         </YStack>

@@ -3,9 +3,10 @@ import type { AskRequest, ParseReply } from "@signal-caller/api-client/schema";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 
+import { addRecentPlayer } from "../players/recent-players-store";
 import { loadScenarioDraft } from "../scenario/draft-store";
 
-export interface Ask {
+export interface AskState {
   isPending: boolean;
   error: Error | null;
   /** The latest reply, unless it was supported. */
@@ -13,18 +14,19 @@ export interface Ask {
   sendRequest: (request: AskRequest) => void;
   /** Repeats the latest request with one of its reply's candidates. */
   choosePlayer: (playerId: string) => void;
-  /** Discards the latest reply, and any that is still on its way. */
+  /** Discards the latest reply, and any that is still pending. */
   clearReply: () => void;
 }
 
 function openBuilder({ spec, player, teammate }: ParseReply, { question }: AskRequest): void {
   if (spec && player) {
+    addRecentPlayer(player);
     loadScenarioDraft({ spec, player, teammate, question });
     router.push("/scenario/new");
   }
 }
 
-export function useAsk(): Ask {
+export function useAsk(): AskState {
   const { mutate, reset, data, variables, error, isPending } = useMutation({
     mutationFn: askQuestion,
   });

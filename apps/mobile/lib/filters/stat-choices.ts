@@ -5,17 +5,14 @@ import { getScoringStatId } from "./scoring-store";
 
 const FEATURED_MAIN_STAT_COUNT = 2;
 
-/** Returns `scoringStatId`, the position's first main stats and `extraStatIds`, each once. */
-export function getFeaturedStats(
+/** Returns `scoringStatId` and the ids of the position's first main stats, each once. */
+export function getFeaturedStatIds(
   catalog: Catalog,
   position: Position | null,
   scoringStatId: string,
-  extraStatIds: string[],
-): CatalogStat[] {
-  const candidateIds = position ? getMainStatIds(catalog, position) : catalog.scoringStatIds;
-  const mainStatIds = candidateIds.slice(0, FEATURED_MAIN_STAT_COUNT);
-  const statIds = new Set([scoringStatId, ...mainStatIds, ...extraStatIds]);
-  return [...statIds].flatMap((statId) => findStat(catalog, statId) ?? []);
+): string[] {
+  const mainStatIds = position ? getMainStatIds(catalog, position) : catalog.scoringStatIds;
+  return [...new Set([scoringStatId, ...mainStatIds.slice(0, FEATURED_MAIN_STAT_COUNT)])];
 }
 
 /** Returns the stats that fit `position`, its main stats first. */

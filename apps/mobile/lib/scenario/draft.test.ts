@@ -27,14 +27,14 @@ describe("changePlayer", () => {
     });
   });
 
-  test("selects the new player's default seasons and keeps general filters", () => {
+  test("selects the new player's default seasons", () => {
+    expect(changePlayer(CATALOG, buildDraft(), QUARTERBACK).games.seasons).toEqual([2019, 2021]);
+  });
+
+  test("keeps a filter that applies to any player", () => {
     const draft = buildDraft({ games: buildGameSelection(HOME_FILTER) });
 
-    expect(changePlayer(CATALOG, draft, QUARTERBACK).games).toEqual({
-      seasons: [2019, 2021],
-      includePlayoffs: false,
-      filters: { items: [HOME_FILTER] },
-    });
+    expect(changePlayer(CATALOG, draft, QUARTERBACK).games.filters.items).toEqual([HOME_FILTER]);
   });
 
   test("keeps a stat that fits the new position", () => {

@@ -1,6 +1,7 @@
 import { getCatalogField, QUARTERBACK_LEVELS } from "../../test/fixtures/builder";
 import { buildPlayer, CATALOG } from "../../test/fixtures/core";
-import { createDefaultSplit, formatSplit, getSplitGroups, type SplitContext } from "./split";
+import { createDefaultSplit, getSplitGroups, type SplitContext } from "./split";
+import { formatSplit } from "./split-wording";
 
 const CONTEXT: SplitContext = { player: buildPlayer(), seasons: [2023, 2025] };
 

@@ -2,21 +2,20 @@ import type {
   Catalog,
   CatalogCategoricalField,
   CatalogLevel,
-  CatalogNumericField,
   PlayerLevel,
   PlayerSummary,
 } from "@signal-caller/api-client/schema";
+import { formatSpan } from "@signal-caller/ui";
 
-import { type Bounds, type NumberRange, parseBounds } from "../filters/bounds";
+import type { NumberRange } from "../filters/bounds";
 import {
   type CatalogField,
   type FieldGroup,
   type FieldValue,
   groupFields,
-  SCORE_MARGIN_FIELD_ID,
+  isPlayerSpecificField,
 } from "../filters/catalog";
 import { hasPlayerLevels } from "../filters/levels";
-import { formatBound, formatBounds, formatLevels, isCalendarField } from "../filters/wording";
 
 export interface Split {
   fieldId: string;
@@ -61,6 +60,19 @@ export function getPositionConflict(
     : null;
 }
 
+/** Returns the user-facing reason that `field` cannot give two sides in `context`, or null. */
+export function getPlayerConflict(field: CatalogField, context: SplitContext): string | null {
+  const { player, seasons, playerLevels = [] } = context;
+  const [level, ...otherLevels] = playerLevels;
+  if (!player && isPlayerSpecificField(field)) {
+    return "After you pick a player";
+  }
+  if (level && otherLevels.length === 0) {
+    return `${level.label} only in ${formatSpan(seasons)}`;
+  }
+  return getPositionConflict(field, player);
+}
+
 function getDefaultSplitValues(field: CatalogField, context: SplitContext): FieldValue[] {
   const { player, seasons, playerLevels = [] } = context;
   if (field.kind === "numeric") {
@@ -80,29 +92,4 @@ function getDefaultSplitValues(field: CatalogField, context: SplitContext): Fiel
 /** Side B is empty only if it depends on `playerLevels` and there are none. */
 export function createDefaultSplit(field: CatalogField, context: SplitContext): Split {
   return { fieldId: field.id, values: getDefaultSplitValues(field, context) };
-}
-
-function formatComplement(field: CatalogNumericField, [minimum, maximum]: Bounds): string {
-  if (field.id === SCORE_MARGIN_FIELD_ID) {
-    return "other scores";
-  }
-  const isCalendar = isCalendarField(field);
-  if (minimum === null && maximum !== null) {
-    return `${isCalendar ? "after" : "over"} ${formatBound(field, maximum)}`;
-  }
-  if (maximum === null && minimum !== null) {
-    return `${isCalendar ? "before" : "under"} ${formatBound(field, minimum)}`;
-  }
-  return "the rest";
-}
-
-/** Names both sides: "Home vs Away", "40°F or less vs over 40°F". */
-export function formatSplit(field: CatalogField, values: FieldValue[]): string {
-  if (field.kind === "numeric") {
-    const bounds = parseBounds(values);
-    return `${formatBounds(field, bounds)} vs ${formatComplement(field, bounds)}`;
-  }
-  const [remainingLevel, ...otherLevels] = getRemainingLevels(field, values);
-  const complement = remainingLevel && otherLevels.length === 0 ? remainingLevel.label : "the rest";
-  return `${formatLevels(field, values) || "Your pick"} vs ${complement}`;
 }

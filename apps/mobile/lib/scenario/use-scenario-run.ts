@@ -2,12 +2,13 @@ import { hasErrorCode } from "@signal-caller/api-client/errors";
 import { runScenario, scenarioKeys } from "@signal-caller/api-client/scenario";
 import type { ScenarioSpec } from "@signal-caller/api-client/schema";
 import { useToast } from "@signal-caller/ui";
-import { hashKey, useMutation, useQueryClient } from "@tanstack/react-query";
-import { router, useNavigation } from "expo-router";
+import { hashKey, useIsMutating, useMutation, useQueryClient } from "@tanstack/react-query";
+import { useNavigation } from "expo-router";
 
 import { getErrorMessage } from "../api/error-message";
+import { useSessionStore } from "../session/session-store";
 import { createIdempotencyKey, trackRun } from "../usage/runs";
-import { setLatestScenarioRun } from "./result-store";
+import { openScenarioResult, setUnopenedScenarioRun } from "./result-store";
 
 interface RunRequest {
   spec: ScenarioSpec;
@@ -26,10 +27,21 @@ export function useScenarioRun(currentSpec: ScenarioSpec | undefined): ScenarioR
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const showToast = useToast();
-  const { mutate, isPending, error, variables } = useMutation({
+  // Includes a run that an earlier visit to the builder started.
+  const isRunning = useIsMutating({ mutationKey: scenarioKeys.run }) > 0;
+  const { mutate, error, variables } = useMutation({
     mutationKey: scenarioKeys.run,
     mutationFn: ({ spec, idempotencyKey }: RunRequest) =>
       trackRun(runScenario(spec, idempotencyKey)),
+    // This also runs after the builder has unmounted, so a counted run always keeps its result.
+    onSuccess: (result, { spec }) => {
+      if (navigation.isFocused()) {
+        openScenarioResult({ spec, result });
+      } else if (useSessionStore.getState().account) {
+        setUnopenedScenarioRun({ spec, result });
+        showToast("Your result is ready in New Scenario");
+      }
+    },
     onError: (runError) => {
       if (hasErrorCode(runError, "limit_reached")) {
         showToast(getErrorMessage(runError), "error");
@@ -48,17 +60,8 @@ export function useScenarioRun(currentSpec: ScenarioSpec | undefined): ScenarioR
       return;
     }
     const idempotencyKey = isRetryable ? variables.idempotencyKey : createIdempotencyKey();
-    mutate(
-      { spec, idempotencyKey },
-      {
-        // A callback of `mutate` is skipped once the user has left the builder.
-        onSuccess: (result) => {
-          setLatestScenarioRun({ spec, result });
-          router.push("/scenario/result");
-        },
-      },
-    );
+    mutate({ spec, idempotencyKey });
   }
 
-  return { startRun, isRunning: isPending, retryableError: isRetryable ? error : null };
+  return { startRun, isRunning, retryableError: isRetryable ? error : null };
 }

@@ -16,6 +16,7 @@ import { RunButton } from "../../shell/run-button";
 import { BuilderFields } from "./builder-fields";
 import { DraftHint } from "./draft-hint";
 import { GameCountPreview } from "./game-count-preview";
+import { UnopenedResultCard } from "./unopened-result-card";
 
 const TITLE = "New Scenario";
 
@@ -50,6 +51,7 @@ function ScenarioBuilder({ catalog }: { catalog: Catalog }) {
       }
       footer={footer}
     >
+      <UnopenedResultCard />
       <BuilderFields catalog={catalog} form={form} draft={draft} />
     </AppScreen>
   );

@@ -1,4 +1,5 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { saveScenarioDraft } from "../../../lib/scenario/draft-store";
 import { buildErrorBody, fakeApi } from "../../../test/fake-api";
@@ -6,9 +7,10 @@ import { buildDraft, buildPreview } from "../../../test/fixtures/builder";
 import { buildRunUsage, buildUsage } from "../../../test/fixtures/core";
 import { buildScenarioResult } from "../../../test/fixtures/scenario-result";
 import { pressControl } from "../../../test/press";
-import { getCurrentHref, renderScreen } from "../../../test/render";
+import { advanceTime, getCurrentHref, renderScreen } from "../../../test/render";
 import { ScenarioBuilderScreen } from "./scenario-builder-screen";
 
+const RUN_DELAY_MS = 5000;
 const USAGE_AT_LIMIT = buildUsage({ scenario: buildRunUsage(0) });
 
 beforeEach(() => {
@@ -57,6 +59,40 @@ test("a second tap during a run sends nothing", async () => {
 
   expect(screen.getByRole("button", { name: "Run Scenario" })).toBeBusy();
   expect(getRunRequests()).toHaveLength(1);
+});
+
+describe("a run that outlasts the builder", () => {
+  beforeEach(async () => {
+    const response = [200, buildScenarioResult({ title: "Wilson without Harrison" })];
+    fakeApi
+      .onPost("/scenario/run")
+      .reply(() => new Promise((resolve) => setTimeout(resolve, RUN_DELAY_MS, response)));
+    await startRun();
+    await pressControl("button", "Back");
+  });
+
+  test("is announced without a change of screen", async () => {
+    await advanceTime(RUN_DELAY_MS);
+
+    expect(await screen.findByText("Your result is ready in New Scenario")).toBeOnTheScreen();
+    expect(getCurrentHref()).toBe("/");
+  });
+
+  test("keeps Run busy on the next visit", async () => {
+    await act(() => router.push("/screen"));
+
+    expect(await screen.findByRole("button", { name: "Run Scenario" })).toBeBusy();
+  });
+
+  test("opens from the next visit without a second request", async () => {
+    await advanceTime(RUN_DELAY_MS);
+    await act(() => router.push("/screen"));
+
+    await pressControl("button", /^Wilson without Harrison/);
+
+    expect(getCurrentHref()).toBe("/scenario/result");
+    expect(getRunRequests()).toHaveLength(1);
+  });
 });
 
 test("Try again after a timeout reuses the idempotency key", async () => {

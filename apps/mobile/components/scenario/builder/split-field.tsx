@@ -2,10 +2,12 @@ import { GitCompareArrowsIcon, IconCircle, ListCard, ListRow } from "@signal-cal
 import { useState } from "react";
 
 import { findSplitField } from "../../../lib/scenario/draft";
-import { createDefaultSplit, formatSplit } from "../../../lib/scenario/split";
+import { createDefaultSplit } from "../../../lib/scenario/split";
+import { formatSplit } from "../../../lib/scenario/split-wording";
 import { getFieldIcon } from "../../filters/group-icons";
 import { SplitEditor } from "./split-editor";
-import { SplitPicker, type SplitProps } from "./split-picker";
+import type { SplitProps } from "./split-option";
+import { SplitPicker } from "./split-picker";
 import { Suggestions } from "./suggestions";
 
 function EmptySplitRow({

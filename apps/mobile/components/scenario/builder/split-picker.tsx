@@ -1,58 +1,9 @@
-import { usePlayerLevels } from "@signal-caller/api-client/players";
-import type { Catalog, PlayerLevel } from "@signal-caller/api-client/schema";
-import { formatSpan, FullScreenModal, ListCard, ListRow, Section } from "@signal-caller/ui";
+import { FullScreenModal, ListCard, Section } from "@signal-caller/ui";
+import { useState } from "react";
 
-import type { NumberRange } from "../../../lib/filters/bounds";
-import { type CatalogField, getGranularityConflict } from "../../../lib/filters/catalog";
-import { getPlayerScope } from "../../../lib/filters/game-selection";
-import { hasPlayerLevels } from "../../../lib/filters/levels";
-import type { ScenarioDraft } from "../../../lib/scenario/draft";
-import {
-  createDefaultSplit,
-  formatSplit,
-  getPositionConflict,
-  getSplitGroups,
-  type Split,
-} from "../../../lib/scenario/split";
-import { getFieldIcon } from "../../filters/group-icons";
+import { getSplitGroups, type Split } from "../../../lib/scenario/split";
 import { OfflineBanner } from "../../shell/offline-banner";
-
-export interface SplitProps {
-  catalog: Catalog;
-  draft: ScenarioDraft;
-  onChange: (split: Split) => void;
-}
-
-function getSingleLevelReason(levels: PlayerLevel[], seasons: NumberRange): string | null {
-  const [level, ...otherLevels] = levels;
-  return level && otherLevels.length === 0 ? `${level.label} only in ${formatSpan(seasons)}` : null;
-}
-
-function SplitOption({ catalog, draft, field, onChange }: SplitProps & { field: CatalogField }) {
-  const { player, games } = draft;
-  const scope = player && hasPlayerLevels(field) ? getPlayerScope(player, games) : null;
-  const { data: playerLevels = [] } = usePlayerLevels(scope, field.id);
-
-  const currentSplit = draft.split?.fieldId === field.id ? draft.split : null;
-  const split =
-    currentSplit ?? createDefaultSplit(field, { player, seasons: games.seasons, playerLevels });
-  const disabledReason =
-    getPositionConflict(field, player) ??
-    getGranularityConflict(catalog, draft.stat, field) ??
-    getSingleLevelReason(playerLevels, games.seasons);
-
-  return (
-    <ListRow
-      role="radio"
-      icon={getFieldIcon(field)}
-      title={field.label}
-      subtitle={disabledReason ?? formatSplit(field, split.values)}
-      isSelected={currentSplit !== null}
-      isDisabled={disabledReason !== null}
-      onPress={() => onChange(split)}
-    />
-  );
-}
+import { SplitOption, type SplitProps } from "./split-option";
 
 interface SplitPickerProps extends SplitProps {
   isOpen: boolean;
@@ -61,15 +12,22 @@ interface SplitPickerProps extends SplitProps {
 
 /** Lists every situational field with its default sides, so that one tap defines both. */
 export function SplitPicker({ isOpen, onClose, catalog, draft, onChange }: SplitPickerProps) {
+  const [pendingFieldId, setPendingFieldId] = useState<string | null>(null);
+
+  function closePicker() {
+    setPendingFieldId(null);
+    onClose();
+  }
+
   function selectSplit(split: Split) {
     onChange(split);
-    onClose();
+    closePicker();
   }
 
   return (
     <FullScreenModal
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={closePicker}
       title="Pick a split"
       banner={<OfflineBanner />}
       scrollable
@@ -83,6 +41,8 @@ export function SplitPicker({ isOpen, onClose, catalog, draft, onChange }: Split
                 catalog={catalog}
                 draft={draft}
                 field={field}
+                isPending={field.id === pendingFieldId}
+                onDefer={() => setPendingFieldId(field.id)}
                 onChange={selectSplit}
               />
             ))}

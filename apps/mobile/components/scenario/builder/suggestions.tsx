@@ -1,6 +1,7 @@
-import { Chip, ChipGroup, YStack } from "@signal-caller/ui";
+import { Chip, ChipGroup, useIsCompact, YStack } from "@signal-caller/ui";
 
-const MAX_SUGGESTION_COUNT = 2;
+// Each count fills two rows.
+const SUGGESTION_COUNTS = { regular: 4, compact: 2 };
 
 interface SuggestionsProps<Item> {
   label: string;
@@ -17,13 +18,14 @@ export function Suggestions<Item extends { id: string }>({
   getLabel,
   onSelect,
 }: SuggestionsProps<Item>) {
+  const maxCount = SUGGESTION_COUNTS[useIsCompact() ? "compact" : "regular"];
   if (items.length === 0) {
     return null;
   }
   return (
     <YStack paddingBottom="$md">
       <ChipGroup label={label}>
-        {items.slice(0, MAX_SUGGESTION_COUNT).map((item) => (
+        {items.slice(0, maxCount).map((item) => (
           <Chip key={item.id} label={getLabel(item)} onPress={() => onSelect(item)} />
         ))}
       </ChipGroup>

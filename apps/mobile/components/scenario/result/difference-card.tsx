@@ -7,16 +7,17 @@ import {
   formatInterval,
   formatSigned,
   IntervalBar,
+  SPACE,
   Text,
   XStack,
   YStack,
-  SPACE,
 } from "@signal-caller/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { formatLowSnapWarning, formatTestStatistics } from "../../../lib/scenario/result-wording";
 import { VerdictBadge } from "../../results/verdict-badge";
-import { formatTestStatistics } from "./wording";
+import { WarningLine } from "./warning-line";
 
 const DIRECTION_ICONS = { up: ArrowUpIcon, down: ArrowDownIcon, flat: ArrowRightIcon };
 
@@ -66,6 +67,7 @@ interface DifferenceCardProps {
 
 export function DifferenceCard({ result, helpButton }: DifferenceCardProps) {
   const testStatistics = formatTestStatistics(result);
+  const lowSnapWarning = formatLowSnapWarning(result);
   return (
     <Card role="group" aria-label="Difference">
       <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="$sm">
@@ -74,6 +76,7 @@ export function DifferenceCard({ result, helpButton }: DifferenceCardProps) {
       </XStack>
       <DifferenceInterval result={result} />
       <Text>{result.explanation}</Text>
+      {lowSnapWarning !== null && <WarningLine message={lowSnapWarning} />}
       {testStatistics !== "" && (
         <XStack alignItems="center" justifyContent="space-between" gap="$md">
           <Text variant="caption" tone="muted">

@@ -1,10 +1,17 @@
 import type { ScenarioGame, ScenarioResult } from "@signal-caller/api-client/schema";
-import { Card, CardHeader, type EstimationGroup, EstimationPlot, Text } from "@signal-caller/ui";
+import {
+  Card,
+  CardHeader,
+  type EstimationGroup,
+  EstimationPlot,
+  joinDetails,
+  Text,
+} from "@signal-caller/ui";
 import { useMemo, useState } from "react";
 
+import { describeDistribution, getGameDecimalPlaces } from "../../../lib/scenario/result-wording";
+import { SIDE_KEYS, type SideKey } from "../../../lib/scenario/sides";
 import { GameRow } from "./game-row";
-import { SIDE_KEYS, type SideKey } from "./sides";
-import { describeDistribution, getGameDecimalPlaces } from "./wording";
 
 /** Includes the side, because a play-level split puts one game on both sides. */
 function getDotId(sideKey: SideKey, game: ScenarioGame): string {
@@ -29,9 +36,13 @@ export function DistributionCard({ result }: { result: ScenarioResult }) {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const groups = useMemo(() => buildGroups(result), [result]);
   const selection = findDotGame(result, selectedId);
+  // The header also names the game, because the row under a tall chart can be out of view.
+  const caption = selection
+    ? joinDetails(selection.game.matchup, selection.game.weekLabel)
+    : "Tap a dot";
   return (
     <Card>
-      <CardHeader title="Every game" caption="Tap a dot" />
+      <CardHeader title="Every game" caption={caption} />
       <EstimationPlot
         groups={groups}
         selectedId={selectedId}

@@ -1,13 +1,8 @@
 import type { ScenarioGame } from "@signal-caller/api-client/schema";
-import {
-  formatNumber,
-  Text,
-  type Tone,
-  TriangleAlertIcon,
-  XStack,
-  YStack,
-} from "@signal-caller/ui";
+import { formatNumber, Text, type Tone, XStack, YStack } from "@signal-caller/ui";
 import { View } from "react-native";
+
+import { WarningLine } from "./warning-line";
 
 interface GameRowProps {
   game: ScenarioGame;
@@ -16,6 +11,8 @@ interface GameRowProps {
 }
 
 export function GameRow({ game, decimalPlaces, valueTone = "default" }: GameRowProps) {
+  // No-break spaces keep each number on the same line as its unit.
+  const statLine = game.statLine.replace(/([\d%]) /g, "$1\u00a0");
   return (
     <View accessible>
       <YStack paddingVertical={10}>
@@ -31,15 +28,12 @@ export function GameRow({ game, decimalPlaces, valueTone = "default" }: GameRowP
           </Text>
         </XStack>
         <Text variant="caption" tone="muted">
-          {game.statLine}
+          {statLine}
         </Text>
         {game.lowSnapNote !== null && (
-          <XStack alignItems="center" gap={6} paddingTop="$xxs">
-            <TriangleAlertIcon size={13} color="$warning" />
-            <Text variant="caption" tone="warning">
-              {game.lowSnapNote}
-            </Text>
-          </XStack>
+          <YStack paddingTop="$xxs">
+            <WarningLine message={game.lowSnapNote} />
+          </YStack>
         )}
       </YStack>
     </View>

@@ -13,12 +13,14 @@ import {
 } from "@signal-caller/ui";
 import { Fragment, useState } from "react";
 
+import { getGameDecimalPlaces } from "../../../lib/scenario/result-wording";
+import { SIDE_KEYS, type SideKey } from "../../../lib/scenario/sides";
 import { useResultSection } from "../../results/view-state";
 import { GameRow } from "./game-row";
-import { SIDE_KEYS, type SideKey } from "./sides";
-import { getGameDecimalPlaces } from "./wording";
 
-const MAX_INLINE_GAME_COUNT = 8;
+const MAX_INLINE_GAME_COUNT = 10;
+/** Less than the maximum, so that the sheet always adds several games. */
+const TRUNCATED_GAME_COUNT = 6;
 
 /** The selected side is the result's expanded section, so a saved item reopens on it. */
 function useSelectedSide(result: ScenarioResult): [SideKey, (sideKey: SideKey) => void] {
@@ -32,6 +34,8 @@ export function GamesCard({ result }: { result: ScenarioResult }) {
   const [selectedSideKey, selectSide] = useSelectedSide(result);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { label, games } = result[selectedSideKey];
+  const isTruncated = games.length > MAX_INLINE_GAME_COUNT;
+  const inlineGames = isTruncated ? games.slice(0, TRUNCATED_GAME_COUNT) : games;
   const decimalPlaces = getGameDecimalPlaces(result);
   const gameCountText = formatCount(games.length, "game");
   const options = SIDE_KEYS.map((sideKey) => ({
@@ -48,7 +52,7 @@ export function GamesCard({ result }: { result: ScenarioResult }) {
         onChange={selectSide}
       />
       <YStack role="group" aria-label={`Games: ${label}`}>
-        {games.slice(0, MAX_INLINE_GAME_COUNT).map((game, index) => (
+        {inlineGames.map((game, index) => (
           <Fragment key={game.gameId}>
             <GameRow game={game} decimalPlaces={decimalPlaces} />
             {index < games.length - 1 && <Divider />}
@@ -59,7 +63,7 @@ export function GamesCard({ result }: { result: ScenarioResult }) {
             No games on this side.
           </Text>
         )}
-        {games.length > MAX_INLINE_GAME_COUNT && (
+        {isTruncated && (
           <TextLink label={`See all ${gameCountText}`} onPress={() => setIsSheetOpen(true)} />
         )}
       </YStack>

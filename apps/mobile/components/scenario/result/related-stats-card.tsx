@@ -13,9 +13,9 @@ import {
 } from "@signal-caller/ui";
 import { Fragment, type ReactNode } from "react";
 
-import { SIDE_KEYS } from "./sides";
+import { SIDE_KEYS } from "../../../lib/scenario/sides";
 
-const COLUMN_WIDTHS = { sideA: "34%", sideB: "37%", diff: "29%" } as const;
+const COLUMN_WIDTHS = { sideA: "37%", sideB: "37%", diff: "26%" } as const;
 /** Means under this magnitude, such as touchdowns per game, get a second decimal. */
 const SMALL_MEAN_THRESHOLD = 1;
 
@@ -25,6 +25,7 @@ function Cell({ column, ...props }: TextProps & { column: keyof typeof COLUMN_WI
       role="cell"
       tone={column === "diff" ? "default" : column}
       width={COLUMN_WIDTHS[column]}
+      paddingLeft={6}
       textAlign="right"
       isTabular
       {...props}

@@ -1,13 +1,14 @@
-import { Button, PencilIcon, playResultHaptic } from "@signal-caller/ui";
+import { playResultHaptic } from "@signal-caller/ui";
 import { Redirect, router } from "expo-router";
 import { useEffect } from "react";
 
 import { loadScenarioDraft } from "../../../lib/scenario/draft-store";
-import { useLatestScenarioRun } from "../../../lib/scenario/result-store";
+import { useOpenedScenarioRun } from "../../../lib/scenario/result-store";
+import { EditButton } from "../../results/edit-button";
 import { SavableResult } from "../../saved/savable-result";
 
 export function ScenarioResultScreen() {
-  const run = useLatestScenarioRun();
+  const run = useOpenedScenarioRun();
 
   useEffect(() => {
     if (run) playResultHaptic();
@@ -21,14 +22,6 @@ export function ScenarioResultScreen() {
     router.dismissTo("/scenario/new");
   }
 
-  const editButton = (
-    <Button
-      fill
-      variant="secondary"
-      icon={PencilIcon}
-      label="Edit and rerun"
-      onPress={editScenario}
-    />
-  );
+  const editButton = <EditButton onPress={editScenario} />;
   return <SavableResult content={{ type: "scenario", spec, result }} editButton={editButton} />;
 }

@@ -2,6 +2,7 @@ import type { ScenarioResult } from "@signal-caller/api-client/schema";
 import { act, screen, userEvent, within } from "@testing-library/react-native";
 
 import {
+  buildLowSnapGame,
   buildScenarioGames,
   buildScenarioResult,
   buildScenarioSide,
@@ -140,32 +141,46 @@ test("lists the games of the chosen side", async () => {
 
 test("opens the rest of a long game list in a sheet", async () => {
   await renderResult({
-    sideB: buildScenarioSide({ games: buildScenarioGames([1, 2, 3, 4, 5, 6, 7, 8, 9]) }),
+    sideB: buildScenarioSide({ games: buildScenarioGames([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11]) }),
   });
-  expect(screen.queryByText("2026 Week 9")).not.toBeOnTheScreen();
+  expect(screen.queryByText("2026 Week 7")).not.toBeOnTheScreen();
 
-  await userEvent.press(screen.getByRole("button", { name: "See all 9 games" }));
+  await userEvent.press(screen.getByRole("button", { name: "See all 11 games" }));
 
-  expect(screen.getByText("2026 Week 9")).toBeOnTheScreen();
+  expect(screen.getByText("2026 Week 7")).toBeOnTheScreen();
 });
 
 test("marks a game with a low snap share", async () => {
-  const lowSnapNote = "Reed played 19% of snaps, usually 82%";
-  const games = buildScenarioGames([2]).map((game) => ({ ...game, lowSnapNote }));
+  await renderResult({ sideB: buildScenarioSide({ games: [buildLowSnapGame(0)] }) });
 
-  await renderResult({ sideB: buildScenarioSide({ games }) });
-
-  expect(screen.getByText(lowSnapNote)).toBeOnTheScreen();
+  expect(screen.getByText("Reed played 19% of snaps, usually 82%")).toBeOnTheScreen();
 });
 
-test("states the filters, the games left out and the data week", async () => {
-  await renderResult({
-    filterLabels: ["Outdoor"],
-    exclusions: [{ gameCount: 1, reason: "temperature unknown" }],
-  });
+test("warns beside the verdict when a low-snap game shifts the difference", async () => {
+  const games = [...buildScenarioGames([16, 20]), buildLowSnapGame(0)];
 
-  expect(screen.getByText("Outdoor")).toBeOnTheScreen();
+  await renderResult({ sideB: buildScenarioSide({ games }), diff: 3.5 });
+
+  expect(screen.getByLabelText("Difference")).toHaveTextContent(
+    /Leave out 1 game with under half the usual snaps, and the gap is \+9\.5\./,
+  );
+});
+
+test("states the filters in force under the answer", async () => {
+  await renderResult({ filterLabels: ["Outdoors", "On grass"] });
+
+  expect(screen.getByText("Outdoors · On grass")).toBeOnTheScreen();
+});
+
+test("states why games were left out", async () => {
+  await renderResult({ exclusions: [{ gameCount: 1, reason: "temperature unknown" }] });
+
   expect(screen.getByText("1 game left out: temperature unknown")).toBeOnTheScreen();
+});
+
+test("states the data week", async () => {
+  await renderResult();
+
   expect(screen.getByText("Regular season · Data through 2026 Week 17")).toBeOnTheScreen();
 });
 

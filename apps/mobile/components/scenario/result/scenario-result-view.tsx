@@ -1,6 +1,7 @@
 import type { ScenarioResult, ScenarioSpec } from "@signal-caller/api-client/schema";
 import { FadeIn, Notice } from "@signal-caller/ui";
 
+import { formatEyebrow, formatSeasonType } from "../../../lib/scenario/result-wording";
 import { DataFreshness } from "../../results/data-freshness";
 import { ResultLayout, type ResultViewProps } from "../../results/result-layout";
 import { SampleCard } from "../../results/sample-card";
@@ -11,7 +12,6 @@ import { HelpButton } from "./help-button";
 import { RelatedStatsCard } from "./related-stats-card";
 import { ShareButton } from "./share-button";
 import { SideCards } from "./side-cards";
-import { formatEyebrow, formatSeasonType } from "./wording";
 
 interface ScenarioResultViewProps extends ResultViewProps {
   spec: ScenarioSpec;
@@ -27,6 +27,7 @@ export function ScenarioResultView({ spec, result, ...layoutProps }: ScenarioRes
       teamColor={result.player.teamColor}
       eyebrow={formatEyebrow(spec, result)}
       headline={result.headline}
+      filterLabels={result.filterLabels}
       title={result.title}
       headerAction={<ShareButton spec={spec} result={result} />}
       {...layoutProps}

@@ -18,7 +18,7 @@ test.each([
   ["interval", "+17.8"],
   ["verdict", "Likely effect"],
   ["seasons", /2024–2026/],
-  ["filters", "Regular season · Home"],
+  ["filters", "Home"],
   ["data week", /Data through 2026 Week 17/],
   ["app name", "Signal Caller"],
   ["data credit", /Data from nflverse/],

@@ -1,12 +1,12 @@
 import type { ScenarioResult, ScenarioSpec } from "@signal-caller/api-client/schema";
-import { getTeamBackground, joinDetails, LogoMark, Text, XStack, YStack } from "@signal-caller/ui";
+import { getTeamBackground, LogoMark, Text, XStack, YStack } from "@signal-caller/ui";
 
+import { formatEyebrow, formatSeasonType } from "../../../lib/scenario/result-wording";
 import { DATA_CREDIT } from "../../results/data-credit";
 import { DataFreshness } from "../../results/data-freshness";
 import { ResultHero } from "../../results/result-hero";
 import { DifferenceCard } from "./difference-card";
 import { SideCards } from "./side-cards";
-import { formatEyebrow, formatSeasonType } from "./wording";
 
 interface ShareCardProps {
   spec: ScenarioSpec;
@@ -34,15 +34,13 @@ export function ShareCard({ spec, result }: ShareCardProps) {
         teamColor={teamColor}
         eyebrow={formatEyebrow(spec, result)}
         headline={result.headline}
+        filterLabels={result.filterLabels}
       />
       <YStack gap="$md" padding="$md">
         <SideCards result={result} variant="brief" />
         <DifferenceCard result={result} />
         <YStack gap="$xxs">
-          <Text variant="captionStrong" textAlign="center">
-            {joinDetails(formatSeasonType(spec), ...result.filterLabels)}
-          </Text>
-          <DataFreshness freshness={result.freshness} />
+          <DataFreshness scope={formatSeasonType(spec)} freshness={result.freshness} />
           <Text
             variant="footnote"
             tone="muted"

@@ -11,7 +11,7 @@ import {
   YStack,
 } from "@signal-caller/ui";
 
-import { SIDE_KEYS, type SideKey } from "./sides";
+import { SIDE_KEYS, type SideKey } from "../../../lib/scenario/sides";
 
 interface SideCardsProps {
   result: ScenarioResult;

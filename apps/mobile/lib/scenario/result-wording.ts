@@ -4,9 +4,12 @@ import {
   formatInterval,
   formatNumber,
   formatPValue,
+  formatSigned,
   formatSpan,
   joinDetails,
 } from "@signal-caller/ui";
+
+import { findLowSnapInfluence } from "./low-snap-influence";
 
 export function formatEyebrow(spec: ScenarioSpec, { player, statLabel }: ScenarioResult): string {
   return joinDetails(player.position, player.team, formatSpan(spec.seasons), statLabel);
@@ -23,6 +26,15 @@ export function formatTestStatistics({ pValue, cohensD, diffLo }: ScenarioResult
     cohensD !== null && `Cohen’s d ${formatNumber(cohensD, 2)}`,
     diffLo !== null && "90%\u00a0range",
   );
+}
+
+/** Returns null unless low-snap games have a material influence on the difference. */
+export function formatLowSnapWarning(result: ScenarioResult): string | null {
+  const influence = findLowSnapInfluence(result);
+  if (!influence) return null;
+  const games = formatCount(influence.gameCount, "game");
+  const gap = formatSigned(influence.adjustedDiff, result.decimalPlaces);
+  return `Leave out ${games} with under half the usual snaps, and the gap is ${gap}.`;
 }
 
 function describeSide({ label, n, mean, games }: ScenarioSide, decimalPlaces: number): string {
