@@ -42,10 +42,6 @@ export function getFilteredFields(catalog: Catalog, filters: FilterSet): Catalog
   return filters.items.flatMap((item) => findField(catalog, item.field) ?? []);
 }
 
-export function hasEliteFilter(catalog: Catalog, filters: FilterSet): boolean {
-  return getFilteredFields(catalog, filters).some((field) => field.isElite);
-}
-
 /** Returns the first filtered field that the user's plan does not include. */
 export function findLockedField(
   catalog: Catalog,

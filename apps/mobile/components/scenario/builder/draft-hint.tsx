@@ -3,7 +3,7 @@ import type { Catalog } from "@signal-caller/api-client/schema";
 import { findLockedField, setFilterValues } from "../../../lib/filters/filter-set";
 import type { ScenarioForm } from "../../../lib/scenario/use-scenario-form";
 import { useIsElite } from "../../../lib/session/session-store";
-import { FooterHint } from "./footer-hint";
+import { FooterHint } from "../../drafts/footer-hint";
 
 /** Says what the draft needs before it can run. Renders nothing for a valid draft. */
 export function DraftHint({ catalog, form, draft, issues }: ScenarioForm & { catalog: Catalog }) {

@@ -3,7 +3,7 @@ import type { ScenarioPreview, ScenarioSpec, SidePreview } from "@signal-caller/
 import { formatCount, SplitMeter, Text, XStack, YStack } from "@signal-caller/ui";
 import { useDebounce } from "use-debounce";
 
-import { FooterHint } from "./footer-hint";
+import { FooterHint } from "../../drafts/footer-hint";
 
 // A slider drag changes the spec on every step.
 const PREVIEW_DELAY_MS = 200;

@@ -1,4 +1,3 @@
-import { useCatalog } from "@signal-caller/api-client/catalog";
 import type { Catalog } from "@signal-caller/api-client/schema";
 import { Notice, TextLink } from "@signal-caller/ui";
 
@@ -10,8 +9,8 @@ import {
 } from "../../../lib/scenario/draft-store";
 import { useScenarioForm } from "../../../lib/scenario/use-scenario-form";
 import { useScenarioRun } from "../../../lib/scenario/use-scenario-run";
+import { CatalogBoundary } from "../../drafts/catalog-boundary";
 import { AppScreen } from "../../shell/app-screen";
-import { QueryBoundary } from "../../shell/query-boundary";
 import { RunButton } from "../../shell/run-button";
 import { BuilderFields } from "./builder-fields";
 import { DraftHint } from "./draft-hint";
@@ -58,15 +57,10 @@ function ScenarioBuilder({ catalog }: { catalog: Catalog }) {
 }
 
 export function ScenarioBuilderScreen() {
-  const catalogQuery = useCatalog();
   const draftRevision = useScenarioDraftRevision();
-
-  if (catalogQuery.data) {
-    return <ScenarioBuilder key={draftRevision} catalog={catalogQuery.data} />;
-  }
   return (
-    <AppScreen title={TITLE} navigation="back">
-      <QueryBoundary query={catalogQuery}>{() => null}</QueryBoundary>
-    </AppScreen>
+    <CatalogBoundary title={TITLE}>
+      {(catalog) => <ScenarioBuilder key={draftRevision} catalog={catalog} />}
+    </CatalogBoundary>
   );
 }

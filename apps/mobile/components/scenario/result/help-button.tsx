@@ -11,8 +11,13 @@ import { type Definition, DefinitionsButton } from "../../results/definitions-bu
 import { VerdictLegend } from "../../results/verdict-legend";
 
 function buildDefinitions(result: ScenarioResult): Definition[] {
-  const { diffLo, diffHi, pValue, cohensD, decimalPlaces } = result;
+  const { sideA, sideB, diff, diffLo, diffHi, pValue, cohensD, decimalPlaces } = result;
   return [
+    {
+      term: "The gap",
+      value: formatSigned(diff, decimalPlaces),
+      description: `The “${sideB.label}” average minus the “${sideA.label}” average, before rounding.`,
+    },
     {
       term: "90% range",
       value: formatInterval(diffLo, diffHi, (value) => formatSigned(value, decimalPlaces)),
