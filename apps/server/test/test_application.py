@@ -3,13 +3,10 @@ from fastapi.testclient import TestClient
 from dev.databases import replace_database_name
 from signal_caller.body_limit import MAX_BODY_BYTES
 from signal_caller.database import create_database_engine
+from test.support.api import get_error
 from test.support.dataset import publish_dataset
 
 JSON_HEADERS = {"Content-Type": "application/json"}
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 def test_health_is_ok_with_a_dataset(session, anonymous_client):

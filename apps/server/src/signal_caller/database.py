@@ -26,6 +26,9 @@ def create_database_engine(database_url: str) -> Engine:
         pool_size=10,
         max_overflow=10,
         pool_pre_ping=True,
+        # Both timeouts end well before the app's 30 seconds, so that it receives the 503.
+        pool_timeout=10,
+        connect_args={"connect_timeout": 5},
         # Parameters hold e-mail addresses and receipts, which must stay out of logged errors.
         hide_parameters=True,
     )

@@ -17,6 +17,8 @@ QUESTIONS_BY_KIND = {
         "Chase with Higgins going off",
         "Chase when Burrow is throwing well",
     ],
+    "teammate's description": ["Barkley with Hurts rushing", "Chase with Burrow as a rookie"],
+    "another meaning in sports": ["Goff takeaways at home", "Goff with the Heat"],
     "team as the subject": [
         "Lions rushing yards with Goff at home",
         "Do the Bengals score more when Chase is at home?",

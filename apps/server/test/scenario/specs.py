@@ -1,10 +1,7 @@
 """Request bodies for the player "player" and his teammate "teammate"."""
 
+from test.support.api import build_filters
 from test.support.dataset import SEASON
-
-
-def build_filters(*items):
-    return {"items": [{"field": field, "op": op, "values": values} for field, op, values in items]}
 
 
 def build_spec(**overrides):

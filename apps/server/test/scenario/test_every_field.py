@@ -7,7 +7,8 @@ from pydantic.alias_generators import to_snake
 from signal_caller.database import create_database_engine
 from signal_caller.dataset.catalog.fields import FIELDS
 from signal_caller.dataset.catalog.stats import STATS
-from test.scenario.specs import build_filters, build_split_spec, run_scenario
+from test.scenario.specs import build_split_spec, run_scenario
+from test.support.api import build_filters
 
 pytestmark = pytest.mark.dataset("sample")
 

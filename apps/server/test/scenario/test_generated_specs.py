@@ -3,22 +3,12 @@ from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 from sqlalchemy import delete
 
-from signal_caller.dataset.catalog.fields import FIELDS
 from signal_caller.dataset.catalog.stats import STATS
 from signal_caller.dataset.snapshot import get_snapshot
 from signal_caller.usage.models import DailyUsage
-from test.scenario.specs import build_filters, build_split_spec, build_teammate_spec
-
-bounds = st.none() | st.integers(-40, 120) | st.floats(-1e6, 1e6)
-
-
-@st.composite
-def generate_condition(draw, snapshot):
-    field = FIELDS[draw(st.sampled_from(list(FIELDS)))]
-    if field.kind == "numeric":
-        return field.id, "between", [draw(bounds), draw(bounds)]
-    levels = st.sampled_from(list(snapshot.get_levels(field)))
-    return field.id, "in", draw(st.lists(levels, min_size=1, max_size=5))
+from test.scenario.specs import build_split_spec, build_teammate_spec
+from test.support.api import build_filters
+from test.support.strategies import generate_condition
 
 
 @st.composite

@@ -1,6 +1,7 @@
 import pytest
 
-from test.scenario.specs import build_filters, build_split_spec, get_side_values, run_scenario
+from test.scenario.specs import build_split_spec, get_side_values, run_scenario
+from test.support.api import build_filters
 from test.support.dataset import (
     create_game,
     create_game_log,

@@ -1,14 +1,12 @@
-import json
-
 import pytest
 
 from signal_caller.dataset.catalog.fields import FIELDS
 from test.scenario.specs import (
-    build_filters,
     build_split_spec,
     build_teammate_spec,
     get_used_run_count,
 )
+from test.support.api import build_filters, post_json
 
 pytestmark = pytest.mark.usefixtures("players")
 
@@ -57,9 +55,7 @@ INVALID_SPECS = {
 
 
 def post_spec(client, spec):
-    # The `json` argument of httpx refuses non-finite numbers.
-    headers = {"Content-Type": "application/json"}
-    return client.post("/scenario/run", content=json.dumps(spec), headers=headers)
+    return post_json(client, "/scenario/run", spec)
 
 
 @pytest.mark.parametrize(("spec", "parameter"), INVALID_SPECS.values(), ids=INVALID_SPECS.keys())

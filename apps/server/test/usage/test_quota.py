@@ -4,14 +4,13 @@ from datetime import datetime
 
 import pytest
 import time_machine
-from fastapi.testclient import TestClient
 from sqlalchemy import select
 
 from signal_caller.usage.models import CountedRun
 from signal_caller.usage.quota import delete_expired_idempotency_keys
 from test.scenario.specs import build_split_spec, get_used_run_count
+from test.support.api import create_client
 from test.support.dataset import create_player, publish_dataset
-from test.support.users import build_auth_headers
 
 
 @pytest.fixture(autouse=True)
@@ -73,7 +72,7 @@ def test_server_error_consumes_no_run(app, free_user, monkeypatch):
         raise RuntimeError("comparison failed")
 
     monkeypatch.setattr("signal_caller.scenario.service.compare_samples", raise_error)
-    client = TestClient(app, headers=build_auth_headers(free_user), raise_server_exceptions=False)
+    client = create_client(app, free_user, raise_server_exceptions=False)
 
     assert post_run(client).json()["code"] == "internal_error"
     assert get_used_run_count(client) == 0

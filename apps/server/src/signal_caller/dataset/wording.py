@@ -11,6 +11,11 @@ def get_surname(name: str) -> str:
     return " ".join(surname_words).rstrip(",") or first_name
 
 
+def format_possessive(name: str) -> str:
+    name = name.replace("'", "’")
+    return f"{name}’" if name.endswith("s") else f"{name}’s"
+
+
 def format_week(season: int, week: int) -> str:
     """Return "2025 Week 7", or the round for a playoff week: "2025 Wild Card"."""
     first_playoff_week = 19 if season >= FIRST_SEASON_WITH_18_WEEKS else 18

@@ -1,7 +1,7 @@
 """The sentences of a Scenario result. None claims a cause, predicts or says "no effect"."""
 
 from signal_caller.dataset.catalog.stats import SCORING_STAT_IDS
-from signal_caller.dataset.wording import format_game_count, lowercase_label
+from signal_caller.dataset.wording import format_game_count, format_possessive, lowercase_label
 from signal_caller.inference.comparison import Comparison, Interval
 from signal_caller.inference.verdict import CLEAR_EFFECT_SAMPLE_SIZE, MIN_SAMPLE_SIZE, Verdict
 from signal_caller.scenario.question import ScenarioQuestion
@@ -29,8 +29,11 @@ def format_headline(question: ScenarioQuestion, comparison: Comparison, verdict:
     if verdict == "Not enough data" or comparison.difference is None:
         sentence = f"There are too few games to judge {name} {phrase}"
     elif verdict == "Probably noise":
-        possessive = f"{name}’" if name.endswith("s") else f"{name}’s"
-        sentence = f"{possessive} games show no clear change {phrase}"
+        stat = question.stat
+        change = (
+            "change" if stat.id in SCORING_STAT_IDS else f"change in {lowercase_label(stat.label)}"
+        )
+        sentence = f"{format_possessive(name)} games show no clear {change} {phrase}"
     else:
         change = _format_change(comparison.difference, comparison)
         sentence = f"{name} averaged {change} {_format_unit(question)} {phrase}"
@@ -55,7 +58,7 @@ def format_explanation(question: ScenarioQuestion, comparison: Comparison, verdi
     if smaller_size < CLEAR_EFFECT_SAMPLE_SIZE:
         game_count = format_game_count(smaller_size)
         return f"A gap this big is unusual by luck alone, but it rests on {game_count}."
-    return "A gap this big is unusual by luck alone, but not rare enough to be sure."
+    return "A gap this big is unusual by luck alone, but these games don’t make it certain."
 
 
 def list_caveats(question: ScenarioQuestion, comparison: Comparison) -> list[str]:

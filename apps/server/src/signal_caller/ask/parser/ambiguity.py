@@ -30,6 +30,7 @@ def check_ambiguities(terms: list[Term]) -> None:
         _is_alternative_to_condition,
         _is_range_endpoint,
         _has_ambiguous_pronoun,
+        _can_describe_teammate,
     )
     for index, term in enumerate(terms):
         if _mixes_games_and_plays(terms, index):
@@ -111,3 +112,11 @@ def _has_ambiguous_pronoun(terms: list[Term], index: int) -> bool:
         return False
     is_present_teammate = is_name(previous) and previous.preposition == "with"
     return is_present_teammate or previous.meaning is Cue.QUARTERBACK
+
+
+def _can_describe_teammate(terms: list[Term], index: int) -> bool:
+    """True for "with Hurts [rushing]" and "with Burrow [as a rookie]"."""
+    term, previous = terms[index], get_term(terms, index - 1)
+    is_participle = isinstance(term.meaning, StatReference) and term.text.endswith("ing")
+    follows_teammate = is_name(previous) and previous.preposition == "with" and not term.prefix
+    return follows_teammate and (is_participle or "rookie" in term.text)

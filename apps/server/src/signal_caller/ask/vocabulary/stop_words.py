@@ -108,7 +108,7 @@ _COMMENTARY = """
     shrivel simple simply sincerely slide slides slip slips small somehow sometimes somewhat sorry
     sound sounds specific spreadsheet startable stash stashed stereotype strictly stuck study stupid
     substantial substantially suddenly suggest suggests summary super support supports supposed
-    surely surprising survive survives suspect swing swings table tables takeaway takeaways tale
+    surely surprising survive survives suspect swing swings table tables tale
     tallies tally testing thinking thread threat thriving tiny tired tldr torched totally
     traditionally translate translates trope trustworthy truther truthers tweet typical ugh
     underperform underperformed underperforms underrated understand usable use uses utilized valid

@@ -28,7 +28,7 @@ PATTERNS_BY_DECLINE = {
         "goals|batting|pitching|premier league|world cup|back to backs",
         "lebron(?: james)?|(?:steph |stephen )?curry|jokic|giannis|luka|doncic|embiid|wemby",
         "ohtani|aaron judge|messi|ronaldo|haaland|mcdavid|ovechkin|caitlin clark|durant",
-        "lakers|celtics|warriors|knicks|yankees|dodgers|mets|red sox",
+        "lakers|celtics|warriors|knicks|yankees|dodgers|mets|red sox|(?:with|against|for) the heat",
     ],
     PREDICTION: [
         "will|going to|predict|predicted|predictions?|project|projected|projections?|forecast",
