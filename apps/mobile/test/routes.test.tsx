@@ -11,7 +11,7 @@ test("a signed-out user is sent to Sign-in", async () => {
 });
 
 test("signing in leads to Home", async () => {
-  fakeApi.onPost("/auth/code").reply(200);
+  fakeApi.onPost("/auth/code").reply(200, { status: "sent", resendAfterSeconds: 30 });
   fakeApi.onPost("/auth/verify").reply(200, { token: SESSION_TOKEN });
   await renderApp("/sign-in", { plan: null });
 

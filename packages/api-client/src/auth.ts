@@ -1,8 +1,9 @@
 import { apiClient } from "./client";
-import type { CodeRequest, TokenResponse, VerifyRequest } from "./schema";
+import type { CodeRequest, CodeResponse, TokenResponse, VerifyRequest } from "./schema";
 
-export async function requestSignInCode(request: CodeRequest): Promise<void> {
-  await apiClient.post("/auth/code", request);
+export async function requestSignInCode(request: CodeRequest): Promise<CodeResponse> {
+  const response = await apiClient.post<CodeResponse>("/auth/code", request);
+  return response.data;
 }
 
 /** Exchanges a one-time code for a session token. */

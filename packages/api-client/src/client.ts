@@ -5,7 +5,7 @@ import type { ErrorResponse } from "./schema";
 
 export const REQUEST_TIMEOUT_MS = 30_000;
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   baseUrl: string;
   getToken: () => string | null;
   /** Called when the server rejects the current token. */
@@ -45,10 +45,14 @@ export function buildRequestHeaders(idempotencyKey?: string): Record<string, str
 
 /** Converts the error response to a request with the current token. A 401 ends the session. */
 export function handleErrorResponse(status: number, body: unknown): ApiError {
+  endSessionIfUnauthorized(status);
+  return parseErrorResponse(status, body);
+}
+
+function endSessionIfUnauthorized(status: number): void {
   if (status === 401 && options?.getToken()) {
     options.onUnauthorized();
   }
-  return parseErrorResponse(status, body);
 }
 
 function handleAxiosError({ code, config, message, response }: AxiosError): ApiError {
@@ -56,16 +60,17 @@ function handleAxiosError({ code, config, message, response }: AxiosError): ApiE
     return new ApiError(code === AxiosError.ETIMEDOUT ? "timeout" : "network_error", message);
   }
   // A late 401 for the previous user's token must not end the current user's session.
-  const hasCurrentToken = config?.headers.Authorization === buildRequestHeaders().Authorization;
-  return hasCurrentToken
-    ? handleErrorResponse(response.status, response.data)
-    : parseErrorResponse(response.status, response.data);
+  if (config?.headers.Authorization === buildRequestHeaders().Authorization) {
+    endSessionIfUnauthorized(response.status);
+  }
+  const retryAfterSeconds = Number(response.headers["retry-after"]) || 0;
+  return parseErrorResponse(response.status, response.data, retryAfterSeconds);
 }
 
-function parseErrorResponse(status: number, body: unknown): ApiError {
+function parseErrorResponse(status: number, body: unknown, retryAfterSeconds = 0): ApiError {
   const content = typeof body === "string" ? parseJsonOrNull(body) : body;
   return isErrorResponse(content)
-    ? new ApiError(content.code, content.message, status)
+    ? new ApiError(content.code, content.message, status, retryAfterSeconds)
     : new ApiError("unexpected_response", `HTTP ${status} response has no error body`, status);
 }
 

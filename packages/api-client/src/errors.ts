@@ -10,11 +10,19 @@ export class ApiError extends Error {
   readonly code: ApiErrorCode;
   /** The HTTP status, or null when the failure was not an HTTP error response. */
   readonly status: number | null;
+  /** The response's `Retry-After` header, or 0 without one. */
+  readonly retryAfterSeconds: number;
 
-  constructor(code: ApiErrorCode, message: string, status: number | null = null) {
+  constructor(
+    code: ApiErrorCode,
+    message: string,
+    status: number | null = null,
+    retryAfterSeconds = 0,
+  ) {
     super(message);
     this.code = code;
     this.status = status;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }
 

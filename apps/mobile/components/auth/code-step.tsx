@@ -5,28 +5,26 @@ import { BackHandler } from "react-native";
 
 import { getErrorMessage } from "../../lib/api/error-message";
 import { useCountdown } from "../../lib/auth/use-countdown";
-import { useSendCode } from "../../lib/auth/use-send-code";
+import { type SentCode, useSendCode } from "../../lib/auth/use-send-code";
 import { useVerifyCode } from "../../lib/auth/use-verify-code";
 import { SignInLayout } from "./sign-in-layout";
 
 const CODE_LENGTH = 6;
-const RESEND_INTERVAL_SECONDS = 30;
 
-interface CodeStepProps {
-  email: string;
+interface CodeStepProps extends SentCode {
   onChangeEmail: () => void;
 }
 
-export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
+export function CodeStep({ email, resendAfterSeconds, onChangeEmail }: CodeStepProps) {
   const [code, setCode] = useState("");
   const showToast = useToast();
-  const { remainingSeconds, restart } = useCountdown(RESEND_INTERVAL_SECONDS);
+  const { remainingSeconds, restart } = useCountdown(resendAfterSeconds);
   const verifyCode = useVerifyCode(email);
-  const resendCode = useSendCode(() => {
+  const resendCode = useSendCode((sentCode) => {
     setCode("");
     verifyCode.reset();
-    restart();
-    showToast("New code sent", "success");
+    restart(sentCode.resendAfterSeconds);
+    showToast("New code sent");
   });
   const isCodeRejected = hasErrorCode(verifyCode.error, "invalid_code");
   const canRetry = verifyCode.isError && !isCodeRejected;

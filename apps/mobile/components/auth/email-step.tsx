@@ -2,10 +2,11 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { hasErrorCode } from "@signal-caller/api-client/errors";
 import { Button, MailIcon, Notice, TextField } from "@signal-caller/ui";
 import { useController, useForm } from "react-hook-form";
+import { Keyboard } from "react-native";
 
 import { getErrorMessage } from "../../lib/api/error-message";
 import { emailFormSchema } from "../../lib/auth/email-schema";
-import { useSendCode } from "../../lib/auth/use-send-code";
+import { type SentCode, useSendCode } from "../../lib/auth/use-send-code";
 import { useIsOnline } from "../../lib/network/network-store";
 import { useSessionStore } from "../../lib/session/session-store";
 import { ExampleVerdicts } from "./example-verdicts";
@@ -13,7 +14,7 @@ import { SignInLayout } from "./sign-in-layout";
 
 interface EmailStepProps {
   initialEmail: string;
-  onSent: (email: string) => void;
+  onSent: (sentCode: SentCode) => void;
 }
 
 function getSendErrorMessage(error: Error): string {
@@ -31,7 +32,11 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps) {
     defaultValues: { email: initialEmail },
   });
   const { field, fieldState } = useController({ control: form.control, name: "email" });
-  const submitForm = form.handleSubmit(({ email }) => sendCode.mutate(email));
+  const submitForm = form.handleSubmit(({ email }) => {
+    // The next step only avoids a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
+    sendCode.mutate(email);
+  });
   const sendError = sendCode.error ? getSendErrorMessage(sendCode.error) : undefined;
 
   function handleChangeText(text: string) {

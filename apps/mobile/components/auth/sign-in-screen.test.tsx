@@ -9,7 +9,7 @@ const EMAIL = "fan@example.com";
 const CODE = "482913";
 
 beforeEach(() => {
-  fakeApi.onPost("/auth/code").reply(200);
+  fakeApi.onPost("/auth/code").reply(200, { status: "sent", resendAfterSeconds: 45 });
   fakeApi
     .onPost("/auth/verify", { email: EMAIL, code: CODE })
     .replyOnce(200, { token: SESSION_TOKEN });
@@ -25,6 +25,13 @@ async function submitEmail(email = EMAIL) {
 
 async function enterCode(code: string) {
   await fireEvent.changeText(await screen.findByLabelText("Six-digit code"), code);
+}
+
+async function resendCode() {
+  await screen.findByLabelText("Six-digit code");
+  await advanceTime(45_000);
+  await userEvent.press(screen.getByRole("button", { name: "Send a new code" }));
+  await screen.findByText("New code sent");
 }
 
 test("an invalid address shows an error and sends nothing", async () => {
@@ -90,23 +97,39 @@ test("Try again finishes signing in after the single-use code was accepted", asy
   expect(await tokenStore.getToken()).toBe(SESSION_TOKEN);
 });
 
-test("resend is disabled during the countdown", async () => {
+test("resend is disabled for the interval that the server reports", async () => {
   await submitEmail();
   await screen.findByLabelText("Six-digit code");
 
   await advanceTime(10_000);
 
-  expect(screen.getByRole("button", { name: "Send a new code in 20s" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Send a new code in 35s" })).toBeDisabled();
 });
 
-test("resending after 30 seconds clears the wrong code", async () => {
+test("the countdown of a code that was sent seconds ago follows Retry-After", async () => {
+  fakeApi
+    .onPost("/auth/code")
+    .reply(429, buildErrorBody("resend_too_soon"), { "retry-after": "12" });
+
+  await submitEmail();
+
+  expect(await screen.findByRole("button", { name: "Send a new code in 12s" })).toBeDisabled();
+});
+
+test("resending restarts the countdown", async () => {
+  await submitEmail();
+
+  await resendCode();
+
+  expect(screen.getByRole("button", { name: "Send a new code in 45s" })).toBeDisabled();
+});
+
+test("resending clears the wrong code", async () => {
   await submitEmail();
   await enterCode("000000");
-  await advanceTime(30_000);
 
-  await userEvent.press(screen.getByRole("button", { name: "Send a new code" }));
+  await resendCode();
 
-  expect(await screen.findByRole("button", { name: "Send a new code in 30s" })).toBeDisabled();
   expect(screen.getByLabelText("Six-digit code")).toHaveDisplayValue("");
 });
 

@@ -1,20 +1,21 @@
 import { useState } from "react";
 
+import type { SentCode } from "../../lib/auth/use-send-code";
 import { CodeStep } from "./code-step";
 import { EmailStep } from "./email-step";
 
 export function SignInScreen() {
-  const [email, setEmail] = useState("");
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const [lastEmail, setLastEmail] = useState("");
+  const [sentCode, setSentCode] = useState<SentCode | null>(null);
 
-  function handleSent(recipient: string) {
-    setEmail(recipient);
-    setIsCodeSent(true);
+  function handleSent(nextSentCode: SentCode) {
+    setLastEmail(nextSentCode.email);
+    setSentCode(nextSentCode);
   }
 
-  return isCodeSent ? (
-    <CodeStep email={email} onChangeEmail={() => setIsCodeSent(false)} />
+  return sentCode ? (
+    <CodeStep {...sentCode} onChangeEmail={() => setSentCode(null)} />
   ) : (
-    <EmailStep initialEmail={email} onSent={handleSent} />
+    <EmailStep initialEmail={lastEmail} onSent={handleSent} />
   );
 }

@@ -4,11 +4,12 @@ import { useEffect, useState } from "react";
 
 interface Countdown {
   remainingSeconds: number;
-  restart: () => void;
+  restart: (durationSeconds: number) => void;
 }
 
 /** Counts down by the clock, because timers pause while the user is in their mail app. */
-export function useCountdown(durationSeconds: number): Countdown {
+export function useCountdown(initialDurationSeconds: number): Countdown {
+  const [durationSeconds, setDurationSeconds] = useState(initialDurationSeconds);
   const [startTime, setStartTime] = useState(Date.now);
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
   const isRunning = elapsedSeconds < durationSeconds;
@@ -24,7 +25,8 @@ export function useCountdown(durationSeconds: number): Countdown {
     return () => clearInterval(timer);
   }, [isRunning, startTime]);
 
-  function restart() {
+  function restart(nextDurationSeconds: number) {
+    setDurationSeconds(nextDurationSeconds);
     setStartTime(Date.now());
     setElapsedSeconds(0);
   }

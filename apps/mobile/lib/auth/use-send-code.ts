@@ -1,20 +1,27 @@
 import { requestSignInCode } from "@signal-caller/api-client/auth";
-import { hasErrorCode } from "@signal-caller/api-client/errors";
+import { ApiError } from "@signal-caller/api-client/errors";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
-async function sendCode(email: string): Promise<void> {
+export interface SentCode {
+  email: string;
+  resendAfterSeconds: number;
+}
+
+async function sendCode(email: string): Promise<SentCode> {
   try {
-    await requestSignInCode({ email });
+    const { resendAfterSeconds } = await requestSignInCode({ email });
+    return { email, resendAfterSeconds };
   } catch (error) {
     // A code went to this address seconds ago, so the user should go on to enter it.
-    if (!hasErrorCode(error, "resend_too_soon")) {
-      throw error;
+    if (error instanceof ApiError && error.code === "resend_too_soon") {
+      return { email, resendAfterSeconds: error.retryAfterSeconds };
     }
+    throw error;
   }
 }
 
 export function useSendCode(
-  onSent: (email: string) => void,
-): UseMutationResult<void, Error, string> {
-  return useMutation({ mutationFn: sendCode, onSuccess: (_, email) => onSent(email) });
+  onSent: (sentCode: SentCode) => void,
+): UseMutationResult<SentCode, Error, string> {
+  return useMutation({ mutationFn: sendCode, onSuccess: (sentCode) => onSent(sentCode) });
 }
