@@ -22,8 +22,14 @@
       button {
         text-align: start;
       }
+      /* A phone's text input has no focus ring and no minimum width. */
+      input,
+      textarea {
+        min-width: 0;
+        outline: none;
+      }
       /* The native drawer takes its closed content out of the focus order; the web one does not. */
-      nav[aria-hidden="true"] {
+      [role="navigation"][aria-hidden="true"] {
         visibility: hidden;
         transition: visibility 0s 0.3s;
       }

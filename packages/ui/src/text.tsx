@@ -1,10 +1,11 @@
 import { type GetProps, styled, Text as TamaguiText } from "tamagui";
 
+import { MAX_FONT_SCALE } from "./theme/fonts";
+
 export const Text = styled(TamaguiText, {
   // Without this, native text in a row overflows instead of wrapping.
   flexShrink: 1,
-  textAlign: "left",
-  maxFontSizeMultiplier: 2,
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
 
   variants: {
     variant: {

@@ -1,9 +1,13 @@
+import { transparentize } from "color2k";
 import type { ComponentRef, Ref } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import { Platform, TextInput, type TextInputProps } from "react-native";
 
-import { FONT_FAMILIES } from "../theme/fonts";
+import { FONT_FAMILIES, MAX_FONT_SCALE } from "../theme/fonts";
 import { SIZE } from "../theme/sizes";
-import { useColors } from "../theme/use-colors";
+import { useColors, useThemeScheme } from "../theme/use-colors";
+
+// iOS makes the selection translucent by itself. Android draws the color as given, hiding the text.
+const SELECTION_TRANSPARENCY = Platform.OS === "android" ? 0.65 : 0;
 
 export interface InputProps extends Omit<TextInputProps, "style"> {
   /** The accessible name. */
@@ -20,20 +24,21 @@ export function BaseInput({
   ...props
 }: InputProps & Pick<TextInputProps, "style">) {
   const colors = useColors();
+  const scheme = useThemeScheme();
   return (
     <TextInput
       aria-label={label}
-      aria-invalid={Boolean(error)}
       accessibilityHint={error}
       placeholderTextColor={colors.muted}
-      selectionColor={colors.accent}
+      selectionColor={transparentize(colors.accent, SELECTION_TRANSPARENCY)}
+      selectionHandleColor={colors.accent}
+      cursorColor={colors.accent}
+      keyboardAppearance={scheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         {
-          minWidth: 0,
           minHeight: SIZE.target,
           padding: 0,
-          outlineWidth: 0,
-          outlineStyle: "solid",
           color: colors.text,
           fontFamily: FONT_FAMILIES.medium,
           fontSize: 16,

@@ -6,7 +6,8 @@ import { FieldError } from "./field-error";
 import { FieldFrame, useFieldStatus } from "./field-frame";
 
 // One invisible input covers the boxes, so that paste and one-time-code autofill work.
-// iOS ignores touches on a view whose opacity is 0.01 or less.
+// iOS ignores touches on a view whose opacity is 0.01 or less, and `caretHidden` would disable
+// Android's paste menu.
 const OVERLAY_STYLE = {
   position: "absolute",
   width: "100%",
@@ -54,7 +55,6 @@ export function CodeField({ length = 6, onChangeText, ...props }: CodeFieldProps
           inputMode="numeric"
           autoComplete="one-time-code"
           textContentType="oneTimeCode"
-          caretHidden
           {...props}
           {...focusProps}
           onChangeText={handleChangeText}

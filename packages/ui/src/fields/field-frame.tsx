@@ -18,7 +18,7 @@ export const FieldFrame = styled(YStack, {
   } as const,
 });
 
-export type FieldStatus = "idle" | "focused" | "invalid";
+type FieldStatus = "idle" | "focused" | "invalid";
 type FocusProps = Pick<InputProps, "onFocus" | "onBlur">;
 
 /** Returns the `FieldFrame` status of an input, and the input props that track its focus. */

@@ -9,7 +9,6 @@ import { FieldFrame, useFieldStatus } from "./field-frame";
 const INPUT_STYLE = {
   minHeight: 72,
   maxHeight: 168,
-
   fontSize: 17,
   lineHeight: 24,
 };

@@ -4,13 +4,15 @@ import { IconButton } from "../controls/icon-button";
 import { SearchIcon, XIcon } from "../icons";
 import { BaseInput, type InputProps } from "./base-input";
 import { useFieldStatus } from "./field-frame";
+import { useDelayedFocus } from "./use-delayed-focus";
 
-interface SearchFieldProps extends InputProps {
+interface SearchFieldProps extends Omit<InputProps, "error" | "ref"> {
   value: string;
   onChangeText: (value: string) => void;
 }
 
-export function SearchField(props: SearchFieldProps) {
+export function SearchField({ autoFocus = false, ...props }: SearchFieldProps) {
+  const inputRef = useDelayedFocus(autoFocus);
   const [status, focusProps] = useFieldStatus(props);
   return (
     <XStack
@@ -25,6 +27,7 @@ export function SearchField(props: SearchFieldProps) {
     >
       <SearchIcon color="$muted" />
       <BaseInput
+        ref={inputRef}
         role="searchbox"
         placeholder={props.label}
         autoCapitalize="none"

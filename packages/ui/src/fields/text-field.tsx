@@ -8,18 +8,15 @@ import { FieldFrame, useFieldStatus } from "./field-frame";
 
 interface TextFieldProps extends InputProps {
   hint?: string;
-  isLabelHidden?: boolean;
 }
 
-export function TextField({ hint, isLabelHidden = false, ...props }: TextFieldProps) {
+export function TextField({ hint, ...props }: TextFieldProps) {
   const [status, focusProps] = useFieldStatus(props);
   return (
     <YStack gap="$sm">
-      {!isLabelHidden && (
-        <Text variant="label" tone="muted">
-          {props.label}
-        </Text>
-      )}
+      <Text variant="label" tone="muted">
+        {props.label}
+      </Text>
       <FieldFrame status={status}>
         <BaseInput {...props} {...focusProps} style={{ minHeight: SIZE.row }} />
       </FieldFrame>

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { Modal } from "react-native";
+import { type ReactNode, useEffect } from "react";
+import { Keyboard, Modal } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { Theme, useThemeName, View } from "tamagui";
 
@@ -19,6 +19,12 @@ interface BaseModalProps extends ModalProps {
 export function BaseModal({ isOpen, onClose, title, transition, children }: BaseModalProps) {
   const isMotionReduced = useReducedMotion();
   const themeName = useThemeName();
+
+  // A `KeyboardFrame` only avoids a keyboard that opens after it has mounted.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
   return (
     <Modal
       visible={isOpen}
@@ -30,7 +36,8 @@ export function BaseModal({ isOpen, onClose, title, transition, children }: Base
       navigationBarTranslucent
     >
       <Theme name={themeName}>
-        <View flex={1} onAccessibilityEscape={onClose}>
+        {/* View flattening would remove this view, and its escape handler with it. */}
+        <View flex={1} collapsable={false} onAccessibilityEscape={onClose}>
           {children}
         </View>
       </Theme>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 
 import { renderWithTheme } from "../../test/render";
 import { Button } from "../controls/button";
@@ -35,6 +36,18 @@ describe.each([
     );
 
     expect(screen.queryByText("Venue", { includeHiddenElements: true })).toBeNull();
+  });
+
+  test("dismisses the keyboard of the screen beneath it", async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
+
+    await renderWithTheme(
+      <Overlay isOpen onClose={jest.fn()} title="Filters">
+        <Text>Venue</Text>
+      </Overlay>,
+    );
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   test("closes on the Android back button", async () => {

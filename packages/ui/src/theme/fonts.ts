@@ -3,6 +3,9 @@ import { Montserrat_600SemiBold } from "@expo-google-fonts/montserrat/600SemiBol
 import { Montserrat_700Bold } from "@expo-google-fonts/montserrat/700Bold";
 import { Montserrat_800ExtraBold } from "@expo-google-fonts/montserrat/800ExtraBold";
 
+/** The largest system text size that is applied, as a multiple of the default. */
+export const MAX_FONT_SCALE = 2;
+
 /** One family per weight, because Android cannot select a runtime-loaded font by `fontWeight`. */
 export const FONT_FAMILIES = {
   medium: "Montserrat_500Medium",
