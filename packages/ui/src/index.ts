@@ -1,4 +1,4 @@
-export { Circle, Theme, XStack, YStack } from "tamagui";
+export { Circle, XStack, YStack } from "tamagui";
 
 export { Glow } from "./brand/glow";
 export { LogoMark } from "./brand/logo-mark";
@@ -22,7 +22,7 @@ export { Banner } from "./feedback/banner";
 export { EmptyState, ErrorState } from "./feedback/empty-state";
 export { Meter, SplitMeter } from "./feedback/meter";
 export { Notice } from "./feedback/notice";
-export { Skeleton, SkeletonList } from "./feedback/skeleton";
+export { Skeleton, SkeletonGroup, SkeletonList } from "./feedback/skeleton";
 export { Spinner } from "./feedback/spinner";
 export { useAnnouncement } from "./feedback/use-announcement";
 export { CodeField } from "./fields/code-field";

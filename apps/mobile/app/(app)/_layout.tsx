@@ -15,5 +15,6 @@ export default function SignedInLayout() {
   // Loaded before a builder needs it, so that the builders also open offline.
   useCatalog();
 
-  return <Stack screenOptions={{ headerShown: false }} />;
+  // From iOS 26, a swipe anywhere goes back by default, which would take over the sliders' drags.
+  return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
 }

@@ -1,4 +1,12 @@
-import { Button, formatCount, Notice, Skeleton, Text, YStack } from "@signal-caller/ui";
+import {
+  Button,
+  formatCount,
+  Notice,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  YStack,
+} from "@signal-caller/ui";
 
 import { useAdapters } from "../../lib/adapters/adapters";
 import type { Offer } from "../../lib/billing/billing";
@@ -32,10 +40,10 @@ function OfferTerms({ offer }: { offer: Offer }) {
 
 function OfferPlaceholder({ isOnline }: { isOnline: boolean }) {
   return isOnline ? (
-    <YStack role="progressbar" aria-label="Loading the price" alignItems="center" gap="$sm">
+    <SkeletonGroup aria-label="Loading the price" alignItems="center" gap="$sm">
       <Skeleton variant="line" width="50%" height={26} />
       <Skeleton variant="line" width="75%" height={13} />
-    </YStack>
+    </SkeletonGroup>
   ) : (
     <Text tone="muted" textAlign="center">
       Go online to see the price.

@@ -25,7 +25,7 @@ export function DrawerLink({ label, icon: Icon, isCurrent, onPress }: DrawerLink
         backgroundColor={isCurrent ? "$accentTint" : "transparent"}
       >
         <Icon size={20} color={isCurrent ? "$accent" : "$muted"} />
-        <Text variant="title" tone={isCurrent ? "accent" : "default"} flexShrink={1}>
+        <Text variant="title" tone={isCurrent ? "accent" : "default"}>
           {label}
         </Text>
       </XStack>

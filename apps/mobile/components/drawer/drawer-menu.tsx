@@ -60,35 +60,34 @@ export function DrawerMenu({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <ScrollView
-      role="navigation"
-      aria-label="Menu"
-      aria-hidden={isClosed}
-      contentContainerStyle={{
-        flexGrow: 1,
-        gap: SPACE.md,
-        paddingHorizontal: SPACE.sm,
-        paddingTop: insets.top + SPACE.sm,
-        paddingBottom: insets.bottom + SPACE.lg,
-      }}
-    >
-      <XStack alignItems="center" gap="$md" padding="$md">
-        <LogoMark size={44} />
-        <YStack flex={1}>
-          <Text variant="header">Signal Caller</Text>
-          <Text variant="captionStrong" tone={isElite ? "warning" : "muted"}>
-            {isElite ? "Elite plan" : "Free plan"}
-          </Text>
-        </YStack>
-      </XStack>
-      <YStack>{SCREEN_LINKS.map(renderLink)}</YStack>
-      <Divider marginHorizontal="$lg" />
-      <YStack flexGrow={1}>{TOOL_LINKS.map(renderLink)}</YStack>
-      {!isElite && (
-        <YStack paddingHorizontal="$sm">
-          <Button variant="elite" icon={CrownIcon} label="Get Elite" onPress={handleUpgrade} />
-        </YStack>
-      )}
-    </ScrollView>
+    <YStack flex={1} role="navigation" aria-label="Menu" aria-hidden={isClosed}>
+      <ScrollView
+        contentContainerStyle={{
+          flexGrow: 1,
+          gap: SPACE.md,
+          paddingHorizontal: SPACE.sm,
+          paddingTop: insets.top + SPACE.sm,
+          paddingBottom: insets.bottom + SPACE.lg,
+        }}
+      >
+        <XStack alignItems="center" gap="$md" padding="$md">
+          <LogoMark size={44} />
+          <YStack flex={1}>
+            <Text variant="header">Signal Caller</Text>
+            <Text variant="captionStrong" tone={isElite ? "warning" : "muted"}>
+              {isElite ? "Elite plan" : "Free plan"}
+            </Text>
+          </YStack>
+        </XStack>
+        <YStack>{SCREEN_LINKS.map(renderLink)}</YStack>
+        <Divider marginHorizontal="$lg" />
+        <YStack flexGrow={1}>{TOOL_LINKS.map(renderLink)}</YStack>
+        {!isElite && (
+          <YStack paddingHorizontal="$sm">
+            <Button variant="elite" icon={CrownIcon} label="Get Elite" onPress={handleUpgrade} />
+          </YStack>
+        )}
+      </ScrollView>
+    </YStack>
   );
 }

@@ -21,7 +21,7 @@ interface SliderProps<Value> {
   valueText?: string;
 }
 
-interface SliderTrackProps extends Omit<SliderProps<number>, "formatValue" | "valueText"> {
+interface SliderTrackProps extends Omit<SliderProps<number>, "valueText"> {
   caption?: string;
   /** Colors the track above the thumb, for a lower bound. */
   isFilledAbove?: boolean;
@@ -39,6 +39,7 @@ function SliderTrack({
   min,
   max,
   step = 1,
+  formatValue = String,
   lowerLimit,
   upperLimit,
 }: SliderTrackProps) {
@@ -70,7 +71,9 @@ function SliderTrack({
         onPress={() => changeValue(value - step)}
       />
       <NativeSlider
-        aria-label={label}
+        // React Native does not translate `aria-*` props here, so the platform props are set too.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: formatValue(value) }}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}
@@ -113,7 +116,7 @@ export function Slider({ formatValue = String, valueText, ...props }: SliderProp
   return (
     <YStack>
       <SliderHeader label={props.label} valueText={valueText ?? formatValue(props.value)} />
-      <SliderTrack {...props} />
+      <SliderTrack {...props} formatValue={formatValue} />
     </YStack>
   );
 }
@@ -135,6 +138,7 @@ export function RangeSlider({
         {...trackProps}
         label={`${label} from`}
         caption="From"
+        formatValue={formatValue}
         isFilledAbove
         value={low}
         upperLimit={high}
@@ -144,6 +148,7 @@ export function RangeSlider({
         {...trackProps}
         label={`${label} to`}
         caption="To"
+        formatValue={formatValue}
         value={high}
         lowerLimit={low}
         onChange={(nextHigh) => onChange([low, nextHigh])}

@@ -1,26 +1,24 @@
 import { Switch } from "react-native";
 
-import type { IconComponent } from "../create-icon";
 import { ListRow } from "../lists/list-row";
 import { SPACE } from "../theme/sizes";
 import { useColors } from "../theme/use-colors";
 
 interface SwitchRowProps {
   title: string;
-  subtitle?: string;
-  icon?: IconComponent;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ title, value, onChange }: SwitchRowProps) {
   const colors = useColors();
   return (
     <ListRow
-      {...rowProps}
+      title={title}
       action={
         <Switch
-          aria-label={rowProps.title}
+          // React Native does not translate `aria-label` on a Switch.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           hitSlop={SPACE.sm}

@@ -1,6 +1,6 @@
-import { type DimensionValue, View } from "react-native";
+import type { DimensionValue } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
-import { XStack, YStack } from "tamagui";
+import { styled, XStack, YStack } from "tamagui";
 
 import { ListCard } from "../lists/list-card";
 import { RADIUS, SIZE } from "../theme/sizes";
@@ -31,9 +31,12 @@ export function Skeleton({ height, width = "100%", variant = "block" }: Skeleton
   return <Animated.View aria-hidden style={[shape, !isMotionReduced && PULSE_ANIMATION]} />;
 }
 
+/** Presents its skeletons to a screen reader as one progress indicator, named by `aria-label`. */
+export const SkeletonGroup = styled(YStack, { accessible: true, role: "progressbar" });
+
 export function SkeletonList({ rowCount = 5 }: { rowCount?: number }) {
   return (
-    <View accessible role="progressbar" aria-label="Loading">
+    <SkeletonGroup aria-label="Loading">
       <ListCard>
         {Array.from({ length: rowCount }, (_, index) => (
           <XStack key={index} alignItems="center" gap={10} paddingVertical="$md">
@@ -45,6 +48,6 @@ export function SkeletonList({ rowCount = 5 }: { rowCount?: number }) {
           </XStack>
         ))}
       </ListCard>
-    </View>
+    </SkeletonGroup>
   );
 }

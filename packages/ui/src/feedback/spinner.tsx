@@ -5,6 +5,11 @@ import { useColors } from "../theme/use-colors";
 export function Spinner({ label }: { label: string }) {
   const colors = useColors();
   return (
-    <ActivityIndicator accessible role="progressbar" aria-label={label} color={colors.accent} />
+    <ActivityIndicator
+      accessible
+      role="progressbar"
+      accessibilityLabel={label}
+      color={colors.accent}
+    />
   );
 }
