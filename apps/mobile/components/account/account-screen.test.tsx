@@ -148,13 +148,20 @@ describe("deletion", () => {
     expect(await adapters.tokenStore.getToken()).toBe(SESSION_TOKEN);
   });
 
-  test("an Apple subscriber is told to cancel and can open the store", async () => {
+  test("an Apple subscriber is told to cancel first", async () => {
+    await renderSubscriber();
+
+    await pressButton("Delete my data");
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/Apple keeps billing you/);
+  });
+
+  test("an Apple subscriber can open the store's settings", async () => {
     const { adapters } = await renderSubscriber();
     await pressButton("Delete my data");
 
     await pressButton("Manage subscription");
 
-    expect(screen.getByRole("alert")).toHaveTextContent(/Apple keeps billing you/);
     expect(adapters.billing.manage).toHaveBeenCalled();
   });
 

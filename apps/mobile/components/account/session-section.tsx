@@ -41,7 +41,7 @@ export function SessionSection({ account }: { account: Account }) {
       <ConfirmDialog
         isOpen={openDialog === "signOut"}
         title="Sign out?"
-        message="Drafts and offline copies are removed from this phone. Your account stays as it is."
+        message="This removes drafts and offline copies from this phone, but keeps your account."
         confirmLabel="Yes, sign out"
         onConfirm={handleSignOut}
         onCancel={closeDialog}

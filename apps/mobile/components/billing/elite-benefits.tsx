@@ -17,7 +17,7 @@ export function EliteBenefits() {
     {
       icon: ZapIcon,
       title: "More runs",
-      subtitle: usage && describeDailyLimits(usage.eliteLimits),
+      subtitle: usage ? describeDailyLimits(usage.eliteLimits) : "Higher limits, every day",
     },
     {
       icon: SlidersHorizontalIcon,

@@ -5,8 +5,7 @@ import { buildPlayer, buildRunUsage, buildUsage } from "../../test/fixtures/core
 import { getCurrentHref, renderApp, renderScreen } from "../../test/render";
 import { HomeScreen } from "./home-screen";
 
-test("shows the remaining runs and the reset time", async () => {
-  jest.useFakeTimers({ now: new Date("2027-01-08T22:00:00Z") });
+test("shows the remaining runs", async () => {
   await renderScreen(<HomeScreen />, { usage: buildUsage({ analyze: buildRunUsage(3) }) });
 
   expect(screen.getByRole("progressbar", { name: "Analyze runs left" })).toHaveAccessibilityValue({
@@ -14,6 +13,12 @@ test("shows the remaining runs and the reset time", async () => {
     max: 5,
   });
   expect(screen.getByText("3/5")).toBeOnTheScreen();
+});
+
+test("shows the time until the reset", async () => {
+  jest.useFakeTimers({ now: new Date("2027-01-08T22:00:00Z") });
+  await renderScreen(<HomeScreen />);
+
   expect(screen.getByText("Resets in 7h")).toBeOnTheScreen();
 });
 
@@ -37,11 +42,11 @@ test.each([
   expect(getCurrentHref()).toBe(expectedHref);
 });
 
-test("a Free user sees example questions", async () => {
+test.each(["free", "elite"] as const)("shows example questions on the %s plan", async (plan) => {
   const question = "Does Wilson score more in domes?";
   fakeApi.onGet("/ask/examples").reply(200, [{ question, player: buildPlayer() }]);
 
-  await renderScreen(<HomeScreen />);
+  await renderScreen(<HomeScreen />, { plan });
 
   expect(await screen.findByRole("button", { name: question })).toBeOnTheScreen();
 });

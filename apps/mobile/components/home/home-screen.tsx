@@ -32,7 +32,7 @@ export function HomeScreen() {
       <ToolCards />
       <UsageCard />
       {isElite ? <RecentSavedItems /> : <UpgradeCard />}
-      {!isElite && isOnline && <ExampleQuestions />}
+      {isOnline && <ExampleQuestions />}
       {catalog && (
         <Text variant="caption" tone="muted" textAlign="center" paddingTop="$xs">
           {catalog.freshness.label}

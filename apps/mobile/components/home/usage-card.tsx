@@ -1,5 +1,16 @@
 import type { RunUsage } from "@signal-caller/api-client/schema";
-import { Card, Heading, Meter, Skeleton, Text, TextLink, XStack, YStack } from "@signal-caller/ui";
+import {
+  Card,
+  Heading,
+  Meter,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  TextLink,
+  useIsCompact,
+  XStack,
+  YStack,
+} from "@signal-caller/ui";
 
 import { useIsOnline } from "../../lib/network/network-store";
 import { formatTimeUntilReset } from "../../lib/usage/reset-time";
@@ -8,10 +19,15 @@ import { useCurrentMinute } from "../../lib/usage/use-current-minute";
 
 function RunMeter({ label, usage: { remaining, limit } }: { label: string; usage: RunUsage }) {
   const isAtLimit = remaining === 0;
+  const isCompact = useIsCompact();
 
   return (
-    <YStack flexGrow={1} flexShrink={1} gap="$xs">
-      <XStack flexWrap="wrap" alignItems="baseline" justifyContent="space-between">
+    <YStack flex={1} gap="$xs">
+      <XStack
+        flexDirection={isCompact ? "column" : "row"}
+        alignItems={isCompact ? "flex-start" : "baseline"}
+        justifyContent="space-between"
+      >
         <Text variant="caption" tone="muted">
           {label}
         </Text>
@@ -65,10 +81,10 @@ function UsageContent() {
     );
   }
   return (
-    <XStack role="progressbar" aria-label="Loading your runs" gap="$lg">
+    <SkeletonGroup aria-label="Loading your runs" flexDirection="row" gap="$lg">
       <RunMeterSkeleton />
       <RunMeterSkeleton />
-    </XStack>
+    </SkeletonGroup>
   );
 }
 

@@ -17,7 +17,7 @@ export const SCENARIO_DEFINITIONS: Definition[] = [
   {
     term: "p-value",
     meaning:
-      "How often luck alone would give a gap this big if there were no real difference. At 0.05, that’s 1 time in 20. It comes from Welch’s t-test.",
+      "From Welch’s t-test: how often luck alone would give a gap this big if there were no real difference. At 0.05, that’s 1 time in 20.",
   },
   {
     term: "Cohen’s d",

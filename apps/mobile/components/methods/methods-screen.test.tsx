@@ -5,12 +5,17 @@ import { CATALOG } from "../../test/fixtures/core";
 import { renderScreen } from "../../test/render";
 import { MethodsScreen } from "./methods-screen";
 
-test("explains the verdicts and credits the data without the server", async () => {
+test("explains the verdicts without the server", async () => {
   fakeApi.onGet("/catalog").networkError();
 
   await renderScreen(<MethodsScreen />);
 
   expect(screen.getByText("One side has fewer than 4 games.")).toBeOnTheScreen();
+});
+
+test("credits the data", async () => {
+  await renderScreen(<MethodsScreen />);
+
   expect(screen.getByText(/^Data from nflverse \(CC BY 4.0\), modified/)).toBeOnTheScreen();
 });
 

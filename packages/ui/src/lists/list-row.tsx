@@ -42,7 +42,7 @@ function RowContent({
   return (
     <XStack minHeight="$row" alignItems="center" gap={10} paddingVertical="$md">
       {leading}
-      {Icon && <Icon size={18} color={iconColor} />}
+      {Icon && <Icon size={18} color={isDisabled ? "$muted" : iconColor} />}
       <YStack flex={1} gap={typeof subtitle === "string" ? "$xxs" : "$xs"}>
         <Text variant={textVariant} tone={isDisabled ? "muted" : tone}>
           {title}
