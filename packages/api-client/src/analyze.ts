@@ -32,6 +32,25 @@ type EventName = keyof AnalysisEvents;
 /** The library sends the server's `error` event and its own failures to the same listener. */
 type StreamEvent = CustomEvent<EventName> | EventSourceEvent<"error">;
 
+/**
+ * Sends one request, and closes when its response ends.
+ *
+ * The library has no event for the end of a response. It calls `open` again after
+ * `pollingInterval`, which would repeat the POST.
+ */
+class SingleRequestEventSource extends EventSource<EventName> {
+  private hasOpened = false;
+
+  override open(): void {
+    if (this.hasOpened) {
+      this.close();
+    } else {
+      this.hasOpened = true;
+      super.open();
+    }
+  }
+}
+
 /** Runs an analysis. A dropped stream is retried once, then rejects with `connection_lost`. */
 export async function streamAnalysis(
   spec: AnalysisSpec,
@@ -53,7 +72,7 @@ function readStream(
 ): Promise<AnalysisResult> {
   return new Promise((resolve, reject) => {
     const source = openEventSource(spec, idempotencyKey, delayMs);
-    // The library reports neither its own timeout nor a stream that ends before `done`.
+    // The library does not report its own `timeout`.
     const timer = setTimeout(
       () => rejectStream(new ApiError("timeout", `No done event within ${REQUEST_TIMEOUT_MS} ms`)),
       delayMs + REQUEST_TIMEOUT_MS,
@@ -96,34 +115,39 @@ function readStream(
     }
 
     addListener("step", (step) => updateProgress({ step }));
-    addListener("coef", (item) =>
-      updateProgress({ coefficients: [...progress.coefficients, item] }),
+    addListener("coef", (coefficient) =>
+      updateProgress({ coefficients: [...progress.coefficients, coefficient] }),
     );
     addListener("error", ({ code, message }) => rejectStream(new ApiError(code, message)));
     addListener("done", (result) => {
       closeStream();
       resolve(result);
     });
+    source.addEventListener("close", () => rejectStream(createDropError()));
     signal?.addEventListener("abort", abortStream);
     if (signal?.aborted) abortStream();
   });
 }
 
 function openEventSource(spec: AnalysisSpec, idempotencyKey: string, delayMs: number) {
-  return new EventSource<EventName>(apiClient.getUri({ url: "/analyze/run" }), {
+  return new SingleRequestEventSource(apiClient.getUri({ url: "/analyze/run" }), {
     method: "POST",
     headers: { ...buildRequestHeaders(idempotencyKey), "Content-Type": "application/json" },
     body: JSON.stringify(spec),
     lineEndingCharacter: "\r\n",
-    // By default the library repeats the POST 5 seconds after the stream ends.
-    pollingInterval: 0,
+    // With 0, the library would not call `open` when the response ends.
+    pollingInterval: 1,
     timeoutBeforeConnection: delayMs,
   });
 }
 
+function createDropError(): ApiError {
+  return new ApiError("connection_lost", "The stream ended before its done event");
+}
+
 function throwTransportError(event: EventSourceEvent<"error">): void {
   if (event.type !== "error" || event.xhrStatus < 400) {
-    throw new ApiError("connection_lost", "The stream dropped before its done event");
+    throw createDropError();
   }
   // An HTTP error is also reported while its body is still incomplete.
   if (event.xhrState === XMLHttpRequest.DONE) {

@@ -5,7 +5,7 @@ import type { AskRequest, ExampleQuestion, ParseReply } from "./schema";
 
 export const MAX_QUESTION_LENGTH = 300;
 
-export const askKeys = {
+const askKeys = {
   examples: ["ask", "examples"] as const,
 };
 

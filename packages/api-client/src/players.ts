@@ -13,7 +13,7 @@ export interface PlayerScope {
   includePlayoffs: boolean;
 }
 
-export const playerKeys = {
+const playerKeys = {
   search: (searchText: string) => ["players", "search", searchText] as const,
   teammates: (scope: PlayerScope) => ["players", "teammates", scope] as const,
   levels: (scope: PlayerScope | null, fieldId: string) =>

@@ -11,8 +11,8 @@ import {
 } from "@signal-caller/ui";
 import type { ReactNode } from "react";
 
+import { LegalLinks } from "../shell/legal-links";
 import { OfflineBanner } from "../shell/offline-banner";
-import { LegalLinks } from "./legal-links";
 
 interface SignInLayoutProps {
   title: string;

@@ -23,7 +23,7 @@ interface PaywallLayoutProps {
 }
 
 export function PaywallLayout({ title, subtitle, footer, children }: PaywallLayoutProps) {
-  const isCompact = useIsShortWindow();
+  const isShort = useIsShortWindow();
 
   return (
     <Screen
@@ -32,12 +32,12 @@ export function PaywallLayout({ title, subtitle, footer, children }: PaywallLayo
       banner={<OfflineBanner />}
       footer={footer}
     >
-      <YStack flexGrow={1} justifyContent="center" gap="$md" paddingBottom={isCompact ? 0 : "$xl"}>
-        <YStack alignItems="center" gap="$sm" paddingBottom={isCompact ? 0 : "$sm"}>
-          {!isCompact && <CrownIcon size={56} color="$warning" strokeWidth={1.6} />}
+      <YStack flexGrow={1} justifyContent="center" gap="$md" paddingBottom={isShort ? 0 : "$xl"}>
+        <YStack alignItems="center" gap="$sm" paddingBottom={isShort ? 0 : "$sm"}>
+          {!isShort && <CrownIcon size={56} color="$warning" strokeWidth={1.6} />}
           <Heading
             aria-level={1}
-            variant={isCompact ? "headline" : "display"}
+            variant={isShort ? "headline" : "display"}
             maxWidth={320}
             textAlign="center"
           >

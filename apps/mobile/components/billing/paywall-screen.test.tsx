@@ -99,14 +99,21 @@ describe("purchase", () => {
     expect(billing.finishPurchase).toHaveBeenCalledWith(RECEIPT);
   });
 
-  test("an approved purchase refreshes the limits, and Continue goes back", async () => {
+  test("an approved purchase refreshes the limits", async () => {
     await renderPaywall();
     fakeApi.onGet("/usage").reply(200, buildUsage({ plan: "elite" }));
+
+    await pressButton("Subscribe");
+
+    expect(useUsageStore.getState().usage?.scenario.limit).toBe(100);
+  });
+
+  test("Continue goes back after an approved purchase", async () => {
+    await renderPaywall();
     await pressButton("Subscribe");
 
     await pressButton("Continue");
 
-    expect(useUsageStore.getState().usage?.scenario.limit).toBe(100);
     expect(getCurrentHref()).toBe("/");
   });
 

@@ -1,11 +1,4 @@
-import {
-  ChevronLeftIcon,
-  IconButton,
-  MenuIcon,
-  Screen,
-  ScreenHeader,
-  XIcon,
-} from "@signal-caller/ui";
+import { ChevronLeftIcon, IconButton, MenuIcon, Screen, ScreenHeader } from "@signal-caller/ui";
 import { useNavigation } from "expo-router";
 import type { DrawerNavigationProp } from "expo-router/drawer";
 import { type ReactNode, useState } from "react";
@@ -15,7 +8,7 @@ import { OfflineBanner } from "./offline-banner";
 
 interface AppScreenProps {
   title?: string;
-  navigation: "back" | "close" | "menu";
+  navigation: "back" | "menu";
   headerRight?: ReactNode;
   /** The main action, which stays at the bottom and above the keyboard. */
   footer?: ReactNode;
@@ -23,15 +16,8 @@ interface AppScreenProps {
   scroll?: boolean;
   /** Enables pull to refresh. The indicator shows until the returned promise settles. */
   onRefresh?: () => Promise<unknown>;
-  /** Replaces the default action of the back or close button. */
-  onClose?: () => void;
   children: ReactNode;
 }
-
-const DISMISS_BUTTONS = {
-  back: { icon: ChevronLeftIcon, label: "Back" },
-  close: { icon: XIcon, label: "Close" },
-};
 
 function MenuButton() {
   const navigation = useNavigation<DrawerNavigationProp<Record<string, undefined>>>();
@@ -45,7 +31,6 @@ export function AppScreen({
   footer,
   scroll = true,
   onRefresh,
-  onClose = goBack,
   children,
 }: AppScreenProps) {
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -53,7 +38,7 @@ export function AppScreen({
     navigation === "menu" ? (
       <MenuButton />
     ) : (
-      <IconButton {...DISMISS_BUTTONS[navigation]} onPress={onClose} />
+      <IconButton icon={ChevronLeftIcon} label="Back" onPress={goBack} />
     );
 
   function handleRefresh() {

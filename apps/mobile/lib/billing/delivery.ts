@@ -22,7 +22,7 @@ const STATUSES_BY_ERROR_CODE: Partial<Record<ApiErrorCode, DeliveryStatus>> = {
 };
 
 /** Sends a receipt to the server. The store keeps it unfinished until the server records it. */
-export async function deliverReceipt(billing: Billing, receipt: string): Promise<DeliveryStatus> {
+async function deliverReceipt(billing: Billing, receipt: string): Promise<DeliveryStatus> {
   const status = await requestElite(billing, receipt);
   if (status === "delivered" || status === "inactive") {
     // If finishing fails, the receipt is delivered again later, which is harmless.

@@ -2,7 +2,7 @@ import { addEventListener, configure } from "@react-native-community/netinfo";
 import { onlineManager } from "@tanstack/react-query";
 import { create } from "zustand";
 
-export const useNetworkStore = create(() => ({ isOnline: true }));
+const useNetworkStore = create(() => ({ isOnline: true }));
 
 export function useIsOnline(): boolean {
   return useNetworkStore((state) => state.isOnline);

@@ -1,6 +1,6 @@
 import { scaleLinear } from "d3-scale";
 
-export interface Tick {
+interface Tick {
   position: number;
   label: string;
 }

@@ -8,7 +8,7 @@ const MAX_SWARM_OFFSET = 46;
 /** The distance from a swarm's lowest center to its mean marker, and from there to the next lane. */
 const MEAN_MARGIN = 18;
 
-export interface Observation {
+interface Observation {
   id: string;
   value: number;
 }

@@ -8,7 +8,7 @@ const TEXT_VARIANTS = { regular: "bodyStrong", small: "captionStrong" } as const
 interface TextLinkProps {
   label: string;
   onPress: () => void;
-  tone?: "accent" | "muted" | "error";
+  tone?: "accent" | "muted";
   size?: keyof typeof TEXT_VARIANTS;
   role?: "button" | "link";
   isDisabled?: boolean;

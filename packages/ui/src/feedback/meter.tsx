@@ -9,10 +9,9 @@ interface MeterProps {
   label: string;
   value: number;
   max: number;
-  tone?: "accent" | "warning";
 }
 
-export function Meter({ label, value, max, tone = "accent" }: MeterProps) {
+export function Meter({ label, value, max }: MeterProps) {
   const fraction = max > 0 ? Math.min(Math.max(value / max, 0), 1) : 0;
   return (
     <NativeView
@@ -24,7 +23,7 @@ export function Meter({ label, value, max, tone = "accent" }: MeterProps) {
       aria-valuenow={value}
     >
       <Bar>
-        <Bar width={`${fraction * 100}%`} backgroundColor={`$${tone}`} />
+        <Bar width={`${fraction * 100}%`} backgroundColor="$accent" />
       </Bar>
     </NativeView>
   );

@@ -1,12 +1,8 @@
 import { Circle } from "tamagui";
 
 import { Text } from "../text";
+import { SIZE } from "../theme/sizes";
 import { getTeamBackground } from "../theme/team-color";
-
-const SIZES = {
-  regular: { diameter: 44, fontSize: 15 },
-  large: { diameter: 56, fontSize: 19 },
-} as const;
 
 const NAME_SUFFIX = /^(jr|sr|ii|iii|iv|v)\.?$/i;
 
@@ -22,19 +18,12 @@ interface AvatarProps {
   /** The team's color. */
   color?: string | null;
   initials?: string;
-  size?: keyof typeof SIZES;
 }
 
-export function Avatar({
-  name,
-  color,
-  initials = getInitials(name),
-  size = "regular",
-}: AvatarProps) {
-  const { diameter, fontSize } = SIZES[size];
+export function Avatar({ name, color, initials = getInitials(name) }: AvatarProps) {
   return (
-    <Circle aria-hidden size={diameter} backgroundColor={getTeamBackground(color)}>
-      <Text variant="header" tone="onTeam" fontSize={fontSize} allowFontScaling={false}>
+    <Circle aria-hidden size={SIZE.target} backgroundColor={getTeamBackground(color)}>
+      <Text variant="header" tone="onTeam" fontSize={15} allowFontScaling={false}>
         {initials}
       </Text>
     </Circle>

@@ -8,7 +8,7 @@ export function LegalLinks() {
   const openLegalPage = useOpenLegalPage();
 
   return (
-    <XStack gap="$md">
+    <XStack gap="$lg">
       <TextLink {...LINK_PROPS} label="Terms" onPress={() => openLegalPage("terms")} />
       <TextLink {...LINK_PROPS} label="Privacy" onPress={() => openLegalPage("privacy")} />
     </XStack>
