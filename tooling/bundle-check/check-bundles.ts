@@ -8,7 +8,7 @@ const APP_DIRECTORY = path.join(import.meta.dirname, "../../apps/mobile");
 // Source maps list paths relative to the repository root.
 const ENTRY_SOURCE = "/apps/mobile/index.tsx";
 const FORBIDDEN_SOURCE_PATTERN =
-  /^\/(dev|e2e|apps\/mobile\/test|node_modules\/react-native-web)\/|\.test\.tsx?$/;
+  /^\/(dev|e2e|(apps|packages)\/[^/]+\/test|node_modules\/react-native-web)\/|\.test\.tsx?$/;
 
 function exportBundles(): void {
   const platformArguments = PLATFORMS.map((platform) => `--platform=${platform}`);
