@@ -4,6 +4,7 @@ import {
   addPredictors,
   buildAnalysis,
   chooseOption,
+  getEffectRows,
   getRunAnalysisButton,
   injectFaults,
   runAnalysis,
@@ -25,6 +26,12 @@ const KICKER_SPEC = {
 
 async function scrollToEnd(page: Page) {
   await getVisibleText(page, /Data through|^More games give/).scrollIntoViewIfNeeded();
+}
+
+async function scrollToEffects(page: Page) {
+  await getEffectRows(page)
+    .last()
+    .evaluate((row) => row.scrollIntoView({ block: "end" }));
 }
 
 async function editAnalysis(page: Page) {
@@ -82,6 +89,8 @@ test("streaming and receipt", async ({ page, api, capture }) => {
 
   await waitForReceipt(page);
   await capture("analyze-receipt");
+  await scrollToEffects(page);
+  await capture("analyze-receipt-effects");
 
   await page.getByRole("button", { name: "Explain these numbers" }).click();
   await capture("analyze-receipt-glossary");
@@ -97,6 +106,8 @@ test("receipt variants", async ({ page, capture }) => {
   await page.getByRole("textbox", { name: "Strength (λ)" }).fill("0.5");
   await runAnalysis(page);
   await capture("analyze-receipt-lasso");
+  await scrollToEffects(page);
+  await capture("analyze-receipt-zeroed");
   await expect(getVisibleText(page, /^VIF is over 10/)).toBeVisible();
   await scrollToEnd(page);
   await capture("analyze-receipt-vif");
@@ -107,6 +118,7 @@ test("receipt variants", async ({ page, capture }) => {
   await page.getByRole("button", { name: "Does the venue matter?" }).click();
   await chooseOption(page, "Exponential");
   await runAnalysis(page);
+  await scrollToEffects(page);
   await capture("analyze-receipt-exponential");
 });
 

@@ -78,6 +78,11 @@ export function installFakeStream(): void {
   Object.assign(globalThis, { XMLHttpRequest: FakeStreamRequest });
 }
 
+/** Returns the idempotency key of each request. */
+export function getStreamKeys(): (string | undefined)[] {
+  return streamRequests.map(({ headers }) => headers["Idempotency-Key"]);
+}
+
 export function getLatestStream(): FakeStreamRequest {
   const request = streamRequests.at(-1);
   if (!request) throw new Error("No stream request has been sent");

@@ -41,11 +41,22 @@ test.each(["R²: 0.06", "Adj. R²: 0.04", "RMSE: 2.62", "Quarters: 251"])(
   },
 );
 
-test("shows the fitted-vs-actual chart and the last-updated week", async () => {
+test("shows the fitted-vs-actual chart", async () => {
   await renderReceipt();
 
   expect(screen.getByRole("img", { name: /^Fitted vs actual carries/ })).toBeOnTheScreen();
+});
+
+test("shows the last-updated week", async () => {
+  await renderReceipt();
+
   expect(screen.getByText(/^62 games · Data through 2026 Week/)).toBeOnTheScreen();
+});
+
+test("names the filters in force", async () => {
+  await renderReceipt({ filterLabels: ["Home", "Grass"] });
+
+  expect(screen.getByText("Home · Grass")).toBeOnTheScreen();
 });
 
 test("opens the diagnostics, which count their warnings", async () => {

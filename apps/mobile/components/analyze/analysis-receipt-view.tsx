@@ -3,7 +3,6 @@ import { formatCount, formatSpan, joinDetails, Notice } from "@signal-caller/ui"
 
 import { DataFreshness } from "../results/data-freshness";
 import { ResultLayout, type ResultViewProps } from "../results/result-layout";
-import { SampleCard } from "../results/sample-card";
 import { DiagnosticsSection } from "./receipt/diagnostics-section";
 import { EffectsCard } from "./receipt/effects-card";
 import { FitChartCard } from "./receipt/fit-chart-card";
@@ -28,6 +27,7 @@ export function AnalysisReceiptView({ spec, result, ...layoutProps }: AnalysisRe
       teamColor={player?.teamColor}
       eyebrow={joinDetails(position, player?.team, formatSpan(seasons), result.modelLabel)}
       headline={result.headline}
+      filterLabels={result.filterLabels}
       title={result.title}
       {...layoutProps}
     >
@@ -36,13 +36,12 @@ export function AnalysisReceiptView({ spec, result, ...layoutProps }: AnalysisRe
         receivedCount={coefficientCount}
       />
       <FitSummary result={result} />
-      {formulaNotes.map(({ message }) => (
-        <Notice key={message} variant="warning" message={message} />
-      ))}
+      {formulaNotes.length > 0 && (
+        <Notice variant="warning" message={formulaNotes.map(({ message }) => message).join(" ")} />
+      )}
       <EffectsCard result={result} />
       <FitChartCard result={result} />
       <DiagnosticsSection result={result} diagnostics={otherDiagnostics} />
-      <SampleCard filterLabels={result.filterLabels} exclusions={[]} />
       <DataFreshness
         scope={spec.includePlayoffs ? `${gameCount} with playoffs` : gameCount}
         freshness={result.freshness}

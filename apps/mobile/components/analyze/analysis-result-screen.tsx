@@ -1,17 +1,11 @@
-import {
-  Button,
-  formatSpan,
-  joinDetails,
-  PencilIcon,
-  useIsCompact,
-  YStack,
-} from "@signal-caller/ui";
+import { formatSpan, joinDetails, YStack } from "@signal-caller/ui";
 import { Redirect, router } from "expo-router";
 import { useState } from "react";
 
 import { describeFailure, type Failure } from "../../lib/analyze/failure";
 import { type AnalysisRequest, useAnalysisRequest } from "../../lib/analyze/request-store";
 import { useAnalysisStream } from "../../lib/analyze/use-analysis-stream";
+import { EditButton } from "../results/edit-button";
 import { ResultLayout } from "../results/result-layout";
 import { SavableResult } from "../saved/savable-result";
 import { RunButton } from "../shell/run-button";
@@ -22,25 +16,17 @@ import { StreamingReceipt } from "./receipt/streaming-receipt";
 const INITIAL_VIEW_STATE = { section: DIAGNOSTICS_SECTION_ID, scrollY: 0 };
 
 /** Returns to the builder, whose draft still holds the request. */
-function EditButton({ variant }: { variant: "primary" | "secondary" }) {
-  const isCompact = useIsCompact();
-  return (
-    <Button
-      fill
-      variant={variant}
-      icon={isCompact ? undefined : PencilIcon}
-      label="Edit and rerun"
-      onPress={() => router.dismissTo("/analyze/new")}
-    />
-  );
+function openBuilder(): void {
+  router.dismissTo("/analyze/new");
 }
 
 function FailureActions({ kind, onRetry }: Pick<Failure, "kind"> & { onRetry: () => void }) {
-  if (kind === "model" || kind === "elite") return <EditButton variant="primary" />;
+  if (kind === "model" || kind === "elite")
+    return <EditButton variant="primary" onPress={openBuilder} />;
   const isAtLimit = kind === "limit";
   return (
     <>
-      {!isAtLimit && <EditButton variant="secondary" />}
+      {!isAtLimit && <EditButton onPress={openBuilder} />}
       <YStack flexGrow={1} maxWidth="100%">
         <RunButton kind="analyze" label="Try again" isRetry={!isAtLimit} onPress={onRetry} />
       </YStack>
@@ -57,7 +43,7 @@ function AnalysisAttempt({ request, onRetry }: { request: AnalysisRequest; onRet
       <SavableResult
         content={{ type: "analysis", spec, result: state.result }}
         initialViewState={INITIAL_VIEW_STATE}
-        editButton={<EditButton variant="secondary" />}
+        editButton={<EditButton onPress={openBuilder} />}
       />
     );
   }

@@ -3,7 +3,7 @@ import { formatNumber } from "@signal-caller/ui";
 import { z } from "zod";
 
 import { getGranularityConflict } from "../filters/catalog";
-import { hasEliteFilter } from "../filters/filter-set";
+import { findLockedField } from "../filters/filter-set";
 import type { GameSelection } from "../filters/game-selection";
 import { type AnalysisDraft, getDraftFields, MAX_PREDICTOR_COUNT } from "./draft";
 
@@ -77,9 +77,8 @@ function findConflict(catalog: Catalog, draft: AnalysisDraft, isElite: boolean):
   if (model === "polynomial" && predictors.length > 0 && hasOnlyCategories) {
     return "A polynomial needs a predictor that is a number, like Week.";
   }
-  return !isElite && hasEliteFilter(catalog, games.filters)
-    ? "Locked filters are part of Elite. Remove them to run for free."
-    : null;
+  const lockedField = findLockedField(catalog, games.filters, isElite);
+  return lockedField ? `The ${lockedField.label} filter needs Elite.` : null;
 }
 
 /** Parses a draft into a spec. Each issue's message tells the user what to do next. */

@@ -1,7 +1,12 @@
 import { type StreamOptions, streamAnalysis } from "@signal-caller/api-client/analyze";
 
 import { API_URL, buildErrorBody } from "../../test/fake-api";
-import { getLatestStream, installFakeStream, streamRequests } from "../../test/fake-stream";
+import {
+  getLatestStream,
+  getStreamKeys,
+  installFakeStream,
+  streamRequests,
+} from "../../test/fake-stream";
 import {
   buildAnalysisResult,
   buildAnalysisSpec,
@@ -64,17 +69,20 @@ test("reports progress, and starts it again for a retry", async () => {
   ]);
 });
 
-test("retries a dropped stream once with the same idempotency key", async () => {
+test.each([
+  ["a network error", "emitNetworkError"],
+  ["a response that ends before done", "emitEnd"],
+] as const)("retries %s once with the same idempotency key", async (_, endMethod) => {
   const { outcome } = await startStream();
 
-  await dropStream();
-  await dropStream();
+  for (const requestIndex of [0, 1]) {
+    streamRequests[requestIndex]?.emitEvent("step", STEP);
+    streamRequests[requestIndex]?.[endMethod]();
+    await jest.advanceTimersByTimeAsync(2000);
+  }
 
   expect(await outcome).toMatchObject({ code: "connection_lost" });
-  expect(streamRequests.map(({ headers }) => headers["Idempotency-Key"])).toEqual([
-    "tap-1",
-    "tap-1",
-  ]);
+  expect(getStreamKeys()).toEqual(["tap-1", "tap-1"]);
 });
 
 test("rejects on an error event without a retry", async () => {

@@ -8,9 +8,9 @@ import { playResultHaptic } from "@signal-caller/ui";
 import { useEffect, useState } from "react";
 
 import { trackRun } from "../usage/runs";
-import type { AnalysisRequest } from "./request-store";
+import { type AnalysisRequest, completeAnalysisRequest } from "./request-store";
 
-export type StreamState =
+type StreamState =
   | { status: "streaming"; progress: AnalysisProgress }
   | { status: "done"; result: AnalysisResult }
   | { status: "failed"; error: unknown };
@@ -30,6 +30,7 @@ export function useAnalysisStream({ spec, idempotencyKey }: AnalysisRequest): St
     async function runAnalysis() {
       try {
         const result = await trackRun(streamAnalysis(spec, { idempotencyKey, signal, onProgress }));
+        completeAnalysisRequest();
         setState({ status: "done", result });
         playResultHaptic();
       } catch (error) {

@@ -35,11 +35,15 @@ async function submitSpec() {
   return result.current?.spec;
 }
 
-test("says what is missing until there is a subject and a predictor", async () => {
+test("asks for a player first", async () => {
   await renderScreen(<AnalysisBuilderScreen />);
-  expect(await screen.findByText("Pick a player to start.")).toBeOnTheScreen();
 
-  await pressControl("radio", "Position group");
+  expect(await screen.findByText("Pick a player to start.")).toBeOnTheScreen();
+  expect(getRunButton()).toBeDisabled();
+});
+
+test("asks for a predictor once there is a subject", async () => {
+  await renderBuilder({ predictors: [] });
 
   expect(screen.getByText("Add a predictor, or pick a quick start.")).toBeOnTheScreen();
   expect(getRunButton()).toBeDisabled();
@@ -125,12 +129,19 @@ test("drops the stats that a new position does not record", async () => {
   expect(await submitSpec()).toMatchObject({ response: "fpPpr", predictors: [{ field: "week" }] });
 });
 
-test("offers neither the response nor a game-only stat beside a play-level predictor", async () => {
+test("does not offer the response as a predictor", async () => {
   await renderBuilder();
 
   await pressControl("button", "Add predictors");
 
   expect(screen.queryByRole("checkbox", { name: "Carries" })).not.toBeOnTheScreen();
+});
+
+test("disables a game-only stat beside a play-level predictor", async () => {
+  await renderBuilder();
+
+  await pressControl("button", "Add predictors");
+
   expect(screen.getByRole("checkbox", { name: "Snaps" })).toBeDisabled();
 });
 
@@ -152,7 +163,7 @@ test.each<[Partial<AnalysisSpec>, RegExp]>([
   [{ response: "snaps" }, /^We only have snaps for whole games/],
   [
     { filters: { items: [{ field: "windMph", op: "between", values: [15, null] }] } },
-    /^Locked filters/,
+    /^The Wind.* filter needs Elite/,
   ],
 ])("explains why %j cannot run", async (overrides, message) => {
   await renderBuilder(overrides);

@@ -1,4 +1,3 @@
-import { useCatalog } from "@signal-caller/api-client/catalog";
 import type { AnalysisSpec, Catalog } from "@signal-caller/api-client/schema";
 import { TextLink } from "@signal-caller/ui";
 import { router, useNavigation } from "expo-router";
@@ -11,9 +10,9 @@ import { analysisDraftStore } from "../../../lib/analyze/draft-store";
 import { requestAnalysis } from "../../../lib/analyze/request-store";
 import { useDraftForm } from "../../../lib/drafts/use-draft-form";
 import { useIsElite } from "../../../lib/session/session-store";
-import { FooterHint } from "../../scenario/builder/footer-hint";
+import { CatalogBoundary } from "../../drafts/catalog-boundary";
+import { FooterHint } from "../../drafts/footer-hint";
 import { AppScreen } from "../../shell/app-screen";
-import { QueryBoundary } from "../../shell/query-boundary";
 import { RunButton } from "../../shell/run-button";
 import { BuilderFields } from "./builder-fields";
 
@@ -64,15 +63,10 @@ function AnalysisBuilder({ catalog }: { catalog: Catalog }) {
 }
 
 export function AnalysisBuilderScreen() {
-  const catalogQuery = useCatalog();
   const draftRevision = useRevision();
-
-  if (catalogQuery.data) {
-    return <AnalysisBuilder key={draftRevision} catalog={catalogQuery.data} />;
-  }
   return (
-    <AppScreen title={TITLE} navigation="back">
-      <QueryBoundary query={catalogQuery}>{() => null}</QueryBoundary>
-    </AppScreen>
+    <CatalogBoundary title={TITLE}>
+      {(catalog) => <AnalysisBuilder key={draftRevision} catalog={catalog} />}
+    </CatalogBoundary>
   );
 }

@@ -6,7 +6,7 @@ import { useState } from "react";
 import { hasPlayerLevels, type LevelOption, MAX_CHIP_COUNT } from "../../../lib/filters/levels";
 import { isNameMatch } from "../../../lib/players/name-match";
 import { SearchModal } from "../../players/search-modal";
-import { HelpText } from "./form-parts";
+import { HelpText } from "./help-text";
 
 interface BaselineOption {
   /** Null leaves the choice to the server. */
@@ -37,7 +37,7 @@ export function BaselineRow({ field, scope, value, onChange }: BaselineRowProps)
   const options = (playerLevels ?? field.levels).map(createOption);
   const level = field.levels.find((item) => String(item.value) === value);
   const modalProps = { isOpen, title: TITLE, onClose: () => setIsOpen(false) };
-  const help = <HelpText>Each of the others is compared with the baseline.</HelpText>;
+  const help = <HelpText>The others are compared with this one.</HelpText>;
 
   function selectBaseline(baseline: string | null) {
     onChange(baseline);
@@ -59,6 +59,7 @@ export function BaselineRow({ field, scope, value, onChange }: BaselineRowProps)
 
   function renderMatches(searchText: string) {
     const matches = options.filter(({ label }) => isNameMatch(label, searchText));
+    matches.sort((first, second) => first.label.localeCompare(second.label));
     return (
       <VirtualList
         header={help}
@@ -74,7 +75,7 @@ export function BaselineRow({ field, scope, value, onChange }: BaselineRowProps)
       <ListRow
         variant="plain"
         title={`${field.label} baseline`}
-        value={level?.label ?? value ?? DEFAULT_OPTION.label}
+        value={value === null ? DEFAULT_OPTION.label : (level?.label ?? "No longer available")}
         onPress={() => setIsOpen(true)}
       />
       {field.levels.length > MAX_CHIP_COUNT ? (

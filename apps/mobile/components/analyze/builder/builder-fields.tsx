@@ -10,7 +10,8 @@ import type { GameSelection } from "../../../lib/filters/game-selection";
 import { FiltersRow } from "../../filters/filters-row";
 import { SeasonsRow } from "../../filters/seasons-row";
 import { StatPicker } from "../../filters/stat-picker";
-import { type FormSectionProps, HelpText } from "./form-parts";
+import type { FormSectionProps } from "./form-section";
+import { HelpText } from "./help-text";
 import { ModelFields } from "./model-fields";
 import { PredictorFields } from "./predictor-fields";
 import { StartingPoints } from "./starting-points";
@@ -46,7 +47,7 @@ export function BuilderFields(props: FormSectionProps) {
           value={draft.response}
           onChange={changeResponse}
         />
-        <HelpText>The stat whose ups and downs you want to explain.</HelpText>
+        <HelpText>The stat you want to understand.</HelpText>
       </YStack>
       <PredictorFields {...props} />
       <ModelFields {...props} />

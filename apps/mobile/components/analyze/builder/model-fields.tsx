@@ -1,6 +1,7 @@
 import { NumberField, Section, SegmentedControl } from "@signal-caller/ui";
 
-import { type FormSectionProps, HelpText } from "./form-parts";
+import type { FormSectionProps } from "./form-section";
+import { HelpText } from "./help-text";
 
 const MAX_DECIMAL_LENGTH = 12;
 

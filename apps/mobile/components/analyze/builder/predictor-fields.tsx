@@ -5,7 +5,8 @@ import { getSubjectPlayer, removePredictor } from "../../../lib/analyze/draft";
 import { findField } from "../../../lib/filters/catalog";
 import { getPlayerScope } from "../../../lib/filters/game-selection";
 import { BaselineRow } from "./baseline-row";
-import { type FormSectionProps, HelpText } from "./form-parts";
+import type { FormSectionProps } from "./form-section";
+import { HelpText } from "./help-text";
 import { PredictorSheet } from "./predictor-sheet";
 
 export function PredictorFields(props: FormSectionProps) {
@@ -59,7 +60,7 @@ export function PredictorFields(props: FormSectionProps) {
           onPress={() => setIsSheetOpen(true)}
         />
       </ChipGroup>
-      <HelpText>Predictors: the things that might move that stat.</HelpText>
+      <HelpText>Predictors: what might move that stat.</HelpText>
       {baselineRows.length > 0 && <ListCard>{baselineRows}</ListCard>}
       <PredictorSheet {...props} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </Section>

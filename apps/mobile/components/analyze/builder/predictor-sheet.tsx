@@ -8,8 +8,9 @@ import {
 } from "../../../lib/analyze/draft";
 import { findGranularityConflict } from "../../../lib/analyze/draft-schema";
 import { type CatalogField, isFieldForPosition } from "../../../lib/filters/catalog";
-import { FooterHint } from "../../scenario/builder/footer-hint";
-import { type FormSectionProps, HelpText } from "./form-parts";
+import { FooterHint } from "../../drafts/footer-hint";
+import type { FormSectionProps } from "./form-section";
+import { HelpText } from "./help-text";
 
 const SECTION_TITLES = ["Within the game", "The game", "Box score and usage"] as const;
 

@@ -8,7 +8,7 @@ import {
 import { lowercaseLabel } from "../../../lib/analyze/wording";
 import { findStat, type Position } from "../../../lib/filters/catalog";
 import { useScoringStatId } from "../../../lib/filters/scoring-store";
-import type { FormSectionProps } from "./form-parts";
+import type { FormSectionProps } from "./form-section";
 
 const ICONS = { workload: ZapIcon, gameFlow: TimerIcon, venue: MapPinIcon };
 

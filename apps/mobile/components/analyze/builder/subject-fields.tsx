@@ -2,7 +2,8 @@ import { SegmentedControl, YStack } from "@signal-caller/ui";
 
 import { changeSubject, type Subject } from "../../../lib/analyze/draft";
 import { PlayerField } from "../../players/player-field";
-import { type FormSectionProps, HelpText } from "./form-parts";
+import type { FormSectionProps } from "./form-section";
+import { HelpText } from "./help-text";
 
 const KIND_OPTIONS = [
   { value: "player", label: "Player" },

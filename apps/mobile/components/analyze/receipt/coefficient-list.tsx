@@ -1,7 +1,7 @@
 import type { Coefficient } from "@signal-caller/api-client/schema";
 import { Badge, Divider, FadeIn, MiniIntervalBar, Text, XStack, YStack } from "@signal-caller/ui";
 
-import { formatCoefficient } from "../../../lib/analyze/wording";
+import { formatCoefficient } from "../../../lib/analyze/coefficient-text";
 
 interface CoefficientRowProps {
   coefficient: Coefficient;
@@ -11,13 +11,14 @@ interface CoefficientRowProps {
 
 function CoefficientRow({ coefficient, extent }: CoefficientRowProps) {
   const { label, detail, est, lo95, hi95, excludesZero, isZeroed } = coefficient;
-  const { estimate, interval, statistics, percentChange } = formatCoefficient(coefficient);
-  const spokenParts = [`${label} ${detail}`, estimate, percentChange, interval, statistics];
+  const { estimate, interval, statistics, logEstimate } = formatCoefficient(coefficient);
+  const lines = [interval, statistics, ...(logEstimate ? [`Log scale: ${logEstimate}`] : [])];
+  const spokenParts = [`${label} ${detail}`, estimate, ...lines, isZeroed && "zeroed"];
   return (
     <YStack
       accessible
       role="listitem"
-      aria-label={[...spokenParts, isZeroed && "zeroed"].filter(Boolean).join(", ")}
+      aria-label={spokenParts.filter(Boolean).join(", ")}
       gap="$xxs"
       paddingVertical="$md"
     >
@@ -26,18 +27,16 @@ function CoefficientRow({ coefficient, extent }: CoefficientRowProps) {
           <Text variant="bodyStrong">{label}</Text> {detail}
         </Text>
         <Text variant="value" tone={excludesZero ? "accent" : "default"} flexShrink={0}>
-          {percentChange ?? estimate}
+          {estimate}
         </Text>
       </XStack>
       <XStack alignItems="center" gap="$sm">
         <YStack flex={1}>
-          {[percentChange && `Log scale: ${estimate}`, interval, statistics].map((line) =>
-            line ? (
-              <Text key={line} variant="caption" tone="muted">
-                {line}
-              </Text>
-            ) : null,
-          )}
+          {lines.map((line) => (
+            <Text key={line} variant="caption" tone="muted">
+              {line}
+            </Text>
+          ))}
         </YStack>
         {isZeroed && <Badge label="Zeroed" />}
         {!isZeroed && lo95 !== null && hi95 !== null && (

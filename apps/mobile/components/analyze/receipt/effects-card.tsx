@@ -11,8 +11,9 @@ import {
   YStack,
 } from "@signal-caller/ui";
 
+import { DefinitionsButton } from "../../results/definitions-button";
 import { CoefficientList } from "./coefficient-list";
-import { GlossaryButton } from "./glossary-button";
+import { DEFINITIONS } from "./definitions";
 
 export function EffectsCard({ result }: { result: AnalysisResult }) {
   return (
@@ -21,7 +22,7 @@ export function EffectsCard({ result }: { result: AnalysisResult }) {
         <XStack alignItems="center" justifyContent="space-between" gap="$lg">
           <Heading>{`Effect on ${result.responseLabel} per ${result.rowUnit}`}</Heading>
           <YStack margin={-SPACE.md}>
-            <GlossaryButton />
+            <DefinitionsButton title="Reading this receipt" definitions={DEFINITIONS} />
           </YStack>
         </XStack>
         {result.isBootstrap && <Badge icon={RefreshCwIcon} label="Bootstrap ranges and p-values" />}

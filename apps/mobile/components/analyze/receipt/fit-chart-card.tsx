@@ -14,12 +14,11 @@ export function FitChartCard({ result }: { result: AnalysisResult }) {
     x: convertToResponseScale(value),
     y: convertToResponseScale(value + (residuals[index] ?? 0)),
   }));
-  const caption = `Actual ${responseLabel} (up) by fitted (across)`;
   return (
     <Card>
       <Heading>Fitted vs actual</Heading>
       <Text variant="caption" tone="muted">
-        {caption}
+        {`Actual ${responseLabel} (up) by fitted (across)`}
       </Text>
       <ScatterPlot
         points={points}

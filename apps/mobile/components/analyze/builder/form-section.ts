@@ -1,17 +1,8 @@
 import type { AnalysisSpec, Catalog } from "@signal-caller/api-client/schema";
-import { Text } from "@signal-caller/ui";
 
 import type { AnalysisDraft } from "../../../lib/analyze/draft";
 import type { DraftForm } from "../../../lib/drafts/use-draft-form";
 
 export interface FormSectionProps extends DraftForm<AnalysisDraft, AnalysisSpec> {
   catalog: Catalog;
-}
-
-export function HelpText({ children }: { children: string }) {
-  return (
-    <Text variant="caption" tone="muted">
-      {children}
-    </Text>
-  );
 }
