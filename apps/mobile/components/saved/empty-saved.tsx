@@ -16,7 +16,7 @@ const BENEFITS = [
   {
     icon: BookmarkIcon,
     title: "Pick up where you left off",
-    subtitle: "Results reopen as they were, on any device.",
+    subtitle: "Same view, on any device.",
   },
   {
     icon: RefreshCwIcon,
@@ -26,7 +26,7 @@ const BENEFITS = [
   {
     icon: WifiOffIcon,
     title: "Open them anywhere",
-    subtitle: "They open offline and never use a run.",
+    subtitle: "No signal needed, no run used.",
   },
 ];
 

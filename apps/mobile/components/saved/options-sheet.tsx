@@ -62,6 +62,8 @@ export function OptionsSheet({ summary, onClose, onDeleted }: OptionsSheetProps)
   function handleDismiss() {
     if (step === "rename" && form.getValues("title") !== summary.title) {
       setStep("discard");
+    } else if (step === "discard") {
+      setStep("rename");
     } else {
       onClose();
     }

@@ -10,7 +10,7 @@ import {
   XStack,
   YStack,
 } from "@signal-caller/ui";
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { useState } from "react";
 
 import { loadAnalysisDraft } from "../../lib/analyze/draft-store";
@@ -21,6 +21,7 @@ import { type RerunState, useRerun } from "../../lib/saved/use-rerun";
 import { describeRetention } from "../../lib/saved/wording";
 import { loadScenarioDraft } from "../../lib/scenario/draft-store";
 import { useIsElite } from "../../lib/session/session-store";
+import { EditButton } from "../results/edit-button";
 import { RunButton } from "../shell/run-button";
 import { OptionsSheet } from "./options-sheet";
 
@@ -51,6 +52,7 @@ function RerunNotice({ rerun, hasNewData }: { rerun: RerunState; hasNewData: boo
 
 /** The notices stay with the buttons, because an item can reopen scrolled far from its top. */
 export function SavedItemActions({ item }: { item: SavedItem }) {
+  const navigation = useNavigation();
   const isElite = useIsElite();
   const list = useSavedList().data;
   const rerun = useRerun(item);
@@ -58,11 +60,12 @@ export function SavedItemActions({ item }: { item: SavedItem }) {
   const summary = list?.items.find(({ id }) => id === item.id);
   if (!list || !summary) return null;
 
-  const editAction = {
-    icon: PencilIcon,
-    label: "Edit and rerun",
-    onPress: () => openBuilder(item),
-  };
+  function handleDeleted() {
+    // A slow deletion can finish after the user has left this screen.
+    if (navigation.isFocused()) goBack();
+  }
+
+  const editItem = () => openBuilder(item);
   const optionsAction = {
     icon: EllipsisIcon,
     label: "More",
@@ -79,7 +82,7 @@ export function SavedItemActions({ item }: { item: SavedItem }) {
       {isElite && summary.hasNewData ? (
         <XStack alignItems="center" gap="$xs">
           <IconButton {...optionsAction} />
-          <IconButton {...editAction} />
+          <IconButton icon={PencilIcon} label="Edit and rerun" onPress={editItem} />
           <YStack flex={1}>
             <RunButton
               kind={item.type === "scenario" ? "scenario" : "analyze"}
@@ -92,12 +95,16 @@ export function SavedItemActions({ item }: { item: SavedItem }) {
         </XStack>
       ) : (
         <XStack gap="$sm">
-          <Button fill variant="secondary" {...editAction} />
+          <EditButton onPress={editItem} />
           <Button fill variant="secondary" {...optionsAction} />
         </XStack>
       )}
       {isSheetOpen && (
-        <OptionsSheet summary={summary} onClose={() => setIsSheetOpen(false)} onDeleted={goBack} />
+        <OptionsSheet
+          summary={summary}
+          onClose={() => setIsSheetOpen(false)}
+          onDeleted={handleDeleted}
+        />
       )}
     </YStack>
   );

@@ -36,6 +36,10 @@ async function openItem(item: SavedItem, options: Parameters<typeof renderScreen
   return serverItems;
 }
 
+function getRunKeys() {
+  return fakeApi.history.post.map(({ headers }) => headers?.["Idempotency-Key"]);
+}
+
 test("reopens at the saved section and offset without a run", async () => {
   await openItem(buildSavedAnalysis({ viewState: { section: "diagnostics", scrollY: 940 } }));
 
@@ -125,7 +129,20 @@ describe("with new data", () => {
     await screen.findByText(/Something went wrong/);
     await pressControl("button", "Try again");
 
-    const keys = fakeApi.history.post.map(({ headers }) => headers?.["Idempotency-Key"]);
+    const keys = getRunKeys();
+    expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
+
+  test("an update that failed reuses its idempotency key after the item is reopened", async () => {
+    fakeApi.onPost("/scenario/run").timeout();
+    await openItem(OUTDATED_SCENARIO);
+    await pressControl("button", "Update result");
+    await screen.unmount();
+    await openItem(OUTDATED_SCENARIO);
+
+    await pressControl("button", "Update result");
+
+    const keys = getRunKeys();
     expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 

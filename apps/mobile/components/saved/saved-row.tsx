@@ -6,16 +6,13 @@ import {
   ListRow,
   SPACE,
   Text,
+  useIsCompact,
   XStack,
 } from "@signal-caller/ui";
 import { router } from "expo-router";
-import { useWindowDimensions } from "react-native";
 
 import { formatDifference, formatOutcome } from "../../lib/saved/wording";
 import { VerdictBadge } from "../results/verdict-badge";
-
-/** Below this width, at the default text size, the verdict needs the avatar's space. */
-const MIN_WIDTH_WITH_AVATAR = 350;
 
 interface SavedRowProps {
   summary: SavedSummary;
@@ -24,26 +21,28 @@ interface SavedRowProps {
 
 export function SavedRow({ summary, onOpenOptions }: SavedRowProps) {
   const { id, title, preview, hasNewData } = summary;
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const outcome = formatOutcome(preview);
   const difference = preview.type === "scenario" ? formatDifference(preview) : null;
 
   const subtitle = (
-    <XStack flexWrap="wrap" alignItems="center" columnGap={6} rowGap="$xxs" paddingTop="$xxs">
-      {preview.type === "scenario" ? (
-        <VerdictBadge verdict={preview.verdict} />
-      ) : (
-        <Text variant="caption" tone="muted">
-          {outcome}
-        </Text>
-      )}
-      {hasNewData && (
-        <Text variant="caption" tone="muted">
-          New data
-        </Text>
-      )}
+    <XStack alignItems="flex-start" gap="$xs" paddingTop="$xxs">
+      <XStack flex={1} flexWrap="wrap" alignItems="center" columnGap={6} rowGap="$xs">
+        {preview.type === "scenario" ? (
+          <VerdictBadge verdict={preview.verdict} />
+        ) : (
+          <Text variant="caption" tone="muted">
+            {outcome}
+          </Text>
+        )}
+        {hasNewData && (
+          <Text variant="caption" tone="accent">
+            New data
+          </Text>
+        )}
+      </XStack>
       {difference && (
-        <Text variant="value" marginLeft="auto">
+        <Text variant="value" flexShrink={0} paddingTop="$xxs">
           {difference}
         </Text>
       )}
@@ -58,7 +57,7 @@ export function SavedRow({ summary, onOpenOptions }: SavedRowProps) {
         .filter(Boolean)
         .join(", ")}
       leading={
-        width / fontScale >= MIN_WIDTH_WITH_AVATAR && (
+        !isCompact && (
           <Avatar
             name={preview.playerName ?? ""}
             initials={preview.playerName ? undefined : preview.position}

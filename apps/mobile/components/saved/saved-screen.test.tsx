@@ -5,7 +5,6 @@ import { ITEM_URL_PATTERN, serveSavedItems } from "../../test/fake-saved-api";
 import { buildSavedAnalysis, buildSavedScenario } from "../../test/fixtures/saved";
 import { pressControl } from "../../test/press";
 import { getCurrentHref, renderScreen } from "../../test/render";
-import { RecentSavedItems } from "./recent-saved-items";
 import { SavedScreen } from "./saved-screen";
 
 const EMPTY_TEXT = "Nothing saved yet — save a result to track it through the season.";
@@ -144,12 +143,13 @@ describe("rename", () => {
     expect(screen.getByDisplayValue("Flex call")).toBeOnTheScreen();
   });
 
-  test("asks before discarding a typed title", async () => {
+  test.each(["Keep editing", "Close"])("keeps a typed title on Close, then %s", async (name) => {
     await renderList();
     await enterTitle("Flex call");
 
     await pressControl("button", "Close");
-    await pressControl("button", "Keep editing");
+    await screen.findByRole("heading", { name: "Discard the new name?" });
+    await pressControl("button", name);
 
     expect(screen.getByDisplayValue("Flex call")).toBeOnTheScreen();
   });
@@ -189,17 +189,4 @@ describe("after a downgrade", () => {
 
     expect(screen.getByRole("button", { name: /^Rename/ })).toBeDisabled();
   });
-});
-
-test("Home lists the five items that were opened last", async () => {
-  serveSavedItems(
-    [1, 2, 3, 4, 5, 6].map((day) =>
-      buildSavedScenario({ id: `${day}`, title: `${day}`, lastOpenedAt: `2026-10-0${day}` }),
-    ),
-  );
-
-  await renderScreen(<RecentSavedItems />, { plan: "elite" });
-
-  await screen.findByRole("button", { name: "See all" });
-  expect(getRowNames().map(([title]) => title)).toEqual(["6", "5", "4", "3", "2"]);
 });

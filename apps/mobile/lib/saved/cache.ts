@@ -22,12 +22,8 @@ interface CacheEntries {
 
 type EntryName = keyof CacheEntries;
 
-export function getCacheKey(userId: string, name: EntryName): string {
+function getCacheKey(userId: string, name: EntryName): string {
   return `saved:${userId}:${name}`;
-}
-
-export function serializeEntry(content: unknown, formatVersion: number = FORMAT_VERSION): string {
-  return JSON.stringify({ formatVersion, checksum: computeChecksum(content), content });
 }
 
 /** Returns null for an entry that is missing, damaged or in an unknown format. */
@@ -66,6 +62,11 @@ export async function pruneCachedItems(userId: string, list: SavedList): Promise
   const keys = await AsyncStorage.getAllKeys();
   const unlistedKeys = keys.filter((key) => key.startsWith(keyPrefix) && !listedKeys.has(key));
   await Promise.all(unlistedKeys.map((key) => AsyncStorage.removeItem(key)));
+}
+
+function serializeEntry(content: unknown): string {
+  const checksum = computeChecksum(content);
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, checksum, content });
 }
 
 function computeChecksum(content: unknown): number {

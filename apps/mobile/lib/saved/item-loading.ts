@@ -1,4 +1,4 @@
-import { getSavedItem, type SavedItem } from "@signal-caller/api-client/saved";
+import { FORMAT_VERSION, getSavedItem, type SavedItem } from "@signal-caller/api-client/saved";
 import type { SavedList, SavedSummary } from "@signal-caller/api-client/schema";
 
 import { onSignOut } from "../session/user-data";
@@ -15,7 +15,10 @@ export async function loadSavedItem(userId: string, summary: SavedSummary): Prom
   if (cachedItem && cachedItem.revision >= summary.revision) return cachedItem;
   try {
     const item = await getSavedItem(summary.id);
-    await writeCacheEntry(userId, `item:${item.id}`, item);
+    // An entry is labelled with this build's format, so a later format must not be stored.
+    if (item.formatVersion === FORMAT_VERSION) {
+      await writeCacheEntry(userId, `item:${item.id}`, item);
+    }
     return item;
   } catch (error) {
     if (cachedItem) return cachedItem;

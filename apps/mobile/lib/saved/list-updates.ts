@@ -12,8 +12,15 @@ export function addSummary(userId: string, summary: SavedSummary): void {
   updateItems(userId, (items) => [summary, ...items.filter(({ id }) => id !== summary.id)]);
 }
 
-export function replaceSummary(userId: string, summary: SavedSummary): void {
-  updateItems(userId, (items) => items.map((item) => (item.id === summary.id ? summary : item)));
+/** Pass only the fields that the write changed, because responses can arrive out of order. */
+export function updateSummary(
+  userId: string,
+  itemId: string,
+  changes: Partial<SavedSummary>,
+): void {
+  updateItems(userId, (items) =>
+    items.map((item) => (item.id === itemId ? { ...item, ...changes } : item)),
+  );
 }
 
 export function removeSummary(userId: string, itemId: string): void {

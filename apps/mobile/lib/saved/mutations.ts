@@ -13,7 +13,7 @@ import { runScenario } from "@signal-caller/api-client/scenario";
 import { queryClient } from "../api/query-client";
 import { trackRun } from "../usage/runs";
 import { writeCacheEntry } from "./cache";
-import { addSummary, removeSummary, replaceSummary } from "./list-updates";
+import { addSummary, removeSummary, updateSummary } from "./list-updates";
 
 export async function saveItem(userId: string, request: SaveRequest): Promise<void> {
   const summary = await createSavedItem(request);
@@ -23,7 +23,8 @@ export async function saveItem(userId: string, request: SaveRequest): Promise<vo
 }
 
 export async function renameItem(userId: string, itemId: string, title: string): Promise<void> {
-  replaceSummary(userId, await updateSavedItem(itemId, { title }));
+  const summary = await updateSavedItem(itemId, { title });
+  updateSummary(userId, itemId, { title: summary.title });
 }
 
 /** Also succeeds if another device has already deleted the item. */
@@ -37,21 +38,20 @@ export async function deleteItem(userId: string, itemId: string): Promise<void> 
 }
 
 /** Runs the item's spec on the current data, stores the result and returns the updated item. */
-export async function rerunItem(
-  userId: string,
-  item: SavedItem,
-  idempotencyKey: string,
-): Promise<SavedItem> {
-  const itemWithNewResult = await trackRun(runSpec(item, idempotencyKey));
+export async function rerunItem(userId: string, item: SavedItem): Promise<SavedItem> {
+  const itemWithNewResult = await trackRun(runSpec(item));
   const summary = await updateSavedItem(item.id, { result: itemWithNewResult.result });
-  const updatedItem = { ...itemWithNewResult, revision: summary.revision };
+  const { revision, preview, hasNewData } = summary;
+  const updatedItem = { ...itemWithNewResult, revision };
   await writeCacheEntry(userId, `item:${item.id}`, updatedItem);
   queryClient.setQueryData(savedKeys.item(userId, summary), updatedItem);
-  replaceSummary(userId, summary);
+  updateSummary(userId, item.id, { revision, preview, hasNewData });
   return updatedItem;
 }
 
-async function runSpec(item: SavedItem, idempotencyKey: string): Promise<SavedItem> {
+async function runSpec(item: SavedItem): Promise<SavedItem> {
+  // The key changes only when a result is stored, so a retry costs no run, even after a restart.
+  const idempotencyKey = `${item.id}:${item.revision}`;
   return item.type === "scenario"
     ? { ...item, result: await runScenario(item.spec, idempotencyKey) }
     : { ...item, result: await streamAnalysis(item.spec, { idempotencyKey }) };

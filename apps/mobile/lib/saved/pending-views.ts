@@ -7,7 +7,7 @@ import { create } from "zustand";
 import { resetOnSignOut } from "../session/user-data";
 import { type PendingView, type PendingViews, readCacheEntry, writeCacheEntry } from "./cache";
 import { isCurrentUser } from "./current-user";
-import { getLoadedList, removeSummary, replaceSummary } from "./list-updates";
+import { getLoadedList, removeSummary, updateSummary } from "./list-updates";
 
 export const usePendingViews = create<PendingViews>(() => ({}));
 
@@ -54,7 +54,8 @@ export async function uploadPendingViews(userId: string, views: PendingViews): P
 
 async function uploadView(userId: string, itemId: string, view: PendingView): Promise<void> {
   try {
-    replaceSummary(userId, await updateSavedItem(itemId, view));
+    const { lastOpenedAt, viewState } = await updateSavedItem(itemId, view);
+    updateSummary(userId, itemId, { lastOpenedAt, viewState });
   } catch (error) {
     if (!hasErrorCode(error, "not_found")) throw error;
     removeSummary(userId, itemId);

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { SavedItem } from "@signal-caller/api-client/saved";
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { str as computeCrc32 } from "crc-32";
 
 import analysisFixtureV1 from "../../../server/test/saved/fixtures/v1/analysis.json";
 import scenarioFixtureV1 from "../../../server/test/saved/fixtures/v1/scenario.json";
@@ -15,7 +16,6 @@ import { advanceTime, renderScreen } from "../../test/render";
 import { queryClient } from "../api/query-client";
 import { setIsOnline } from "../network/network-store";
 import { setAccount, signOut } from "../session/session-store";
-import { getCacheKey, serializeEntry } from "./cache";
 import { UPLOAD_DELAY_MS, useSavedSync } from "./use-saved-sync";
 
 const USER_ID = buildAccount().id;
@@ -64,6 +64,12 @@ async function reconnect() {
   await finishSync();
 }
 
+/** Writes as a build of format version 1 does. It shares no code with the cache, which may change. */
+async function writeVersion1Entry(name: string, content: unknown) {
+  const entry = { formatVersion: 1, checksum: computeCrc32(JSON.stringify(content)), content };
+  await AsyncStorage.setItem(`saved:${USER_ID}:${name}`, JSON.stringify(entry));
+}
+
 async function listCacheKeys() {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("saved:"));
 }
@@ -77,15 +83,28 @@ describe("an offline cold start", () => {
     expect(screen.getByRole("heading", { name: item.result.headline })).toBeOnTheScreen();
   });
 
-  test.each([scenarioFixtureV1, analysisFixtureV1])("opens a $type of format 1", async (item) => {
-    await AsyncStorage.multiSet([
-      [`saved:${USER_ID}:list`, serializeEntry({ items: [item], deletesAt: null }, 1)],
-      [`saved:${USER_ID}:item:${item.id}`, serializeEntry(item, 1)],
-    ]);
+  describe.each([
+    { item: scenarioFixtureV1, chartName: /^Chart of/ },
+    { item: analysisFixtureV1, chartName: /^Fitted vs actual/ },
+  ])("with a cached $item.type of format version 1", ({ item, chartName }) => {
+    beforeEach(async () => {
+      const { spec: _spec, result: _result, ...summary } = item;
+      await writeVersion1Entry("list", { items: [summary], deletesAt: null });
+      await writeVersion1Entry(`item:${item.id}`, item);
+    });
 
-    await startApp({ isOnline: false, itemId: item.id });
+    test("lists it", async () => {
+      await startApp({ isOnline: false });
 
-    expect(screen.getByRole("heading", { name: item.result.headline })).toBeOnTheScreen();
+      expect(screen.getByText(item.title)).toBeOnTheScreen();
+    });
+
+    test("opens it with its chart", async () => {
+      await startApp({ isOnline: false, itemId: item.id });
+
+      expect(screen.getByRole("heading", { name: item.result.headline })).toBeOnTheScreen();
+      expect(screen.getByRole("img", { name: chartName })).toBeOnTheScreen();
+    });
   });
 
   test("shows nothing of another user's cache", async () => {
@@ -104,7 +123,7 @@ describe.each(["list", "item:scenario-1"] as const)("a damaged %s entry", (entry
     ["missing a field", (text: string) => text.replaceAll('"verdict"', '"v"')],
   ])("that is %s is downloaded again on reconnect", async (_, damageText) => {
     await fillCache([SCENARIO]);
-    const key = getCacheKey(USER_ID, entryName);
+    const key = `saved:${USER_ID}:${entryName}`;
     await AsyncStorage.setItem(key, damageText(String(await AsyncStorage.getItem(key))));
 
     await startApp({ isOnline: false, itemId: SCENARIO.id });
@@ -167,6 +186,15 @@ test("downloads only the items that another device has rerun", async () => {
 test("removes the entry of an item that another device has deleted", async () => {
   await fillCache([SCENARIO]);
   serveSavedItems([]);
+
+  await startApp();
+
+  expect(await listCacheKeys()).toEqual([`saved:${USER_ID}:list`]);
+});
+
+test("does not cache an item of a later format version", async () => {
+  serveSavedItems([SCENARIO]);
+  fakeApi.onGet(ITEM_URL_PATTERN).reply(200, { ...SCENARIO, formatVersion: 99 });
 
   await startApp();
 
