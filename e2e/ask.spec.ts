@@ -2,6 +2,7 @@ import { getVisibleText } from "./support/app";
 import { submitQuestion } from "./support/ask";
 import { expect, test } from "./support/fixtures";
 import { getRunButton } from "./support/scenario-builder";
+import { editScenario, runScenario } from "./support/scenario-result";
 
 test("acceptance check 7: a prediction is declined with a reason and consumes no run", async ({
   page,
@@ -53,6 +54,17 @@ test("a Free user removes the question's locked filter and runs", async ({ page 
   await getRunButton(page).click();
 
   await expect(getVisibleText(page, "Clear effect")).toBeVisible();
+});
+
+test("Edit and rerun returns to the builder with the question", async ({ page }) => {
+  const question = "Okonkwo targets without Fairbanks";
+  await page.goto("/ask");
+  await submitQuestion(page, question);
+  await runScenario(page);
+
+  await editScenario(page);
+
+  await expect(getVisibleText(page, question)).toBeVisible();
 });
 
 test("an example on Home opens a Scenario that is ready to run", async ({ page }) => {

@@ -13,7 +13,7 @@ interface ExampleQuestionsProps {
 }
 
 function openAskScreen(question: string): void {
-  router.push({ pathname: "/ask", params: { question } });
+  router.navigate({ pathname: "/ask", params: { question } });
 }
 
 export function ExampleQuestions({

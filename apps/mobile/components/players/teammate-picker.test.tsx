@@ -53,7 +53,7 @@ test("a notice appears when nobody missed a game", async () => {
 test("the search ignores case and punctuation", async () => {
   await renderPicker([HARRISON, CHASE]);
 
-  await fireEvent.changeText(screen.getByLabelText("Search Wilson’s teammates"), "jamarr");
+  await fireEvent.changeText(screen.getByLabelText(/^Search .*teammates$/), "jamarr");
 
   expect(await screen.findByText("Ja'Marr Chase")).toBeOnTheScreen();
   expect(screen.queryByText("Marvin Harrison Jr.")).not.toBeOnTheScreen();
@@ -62,7 +62,7 @@ test("the search ignores case and punctuation", async () => {
 test("a search without matches says so", async () => {
   await renderPicker([HARRISON]);
 
-  await fireEvent.changeText(screen.getByLabelText("Search Wilson’s teammates"), "zzz");
+  await fireEvent.changeText(screen.getByLabelText(/^Search .*teammates$/), "zzz");
 
   expect(await screen.findByText("No teammates found")).toBeOnTheScreen();
 });

@@ -119,6 +119,7 @@ interface TeammatePickerProps {
 
 export function TeammatePicker({ isOpen, onClose, player, scope, onSelect }: TeammatePickerProps) {
   const teammatesQuery = useTeammates(scope);
+  const isCompact = useIsCompact();
 
   function selectTeammate(teammate: Teammate) {
     onSelect(teammate);
@@ -130,7 +131,7 @@ export function TeammatePicker({ isOpen, onClose, player, scope, onSelect }: Tea
       isOpen={isOpen}
       onClose={onClose}
       title="Pick a teammate"
-      searchLabel={`Search ${player.shortName}’s teammates`}
+      searchLabel={isCompact ? "Search teammates" : `Search ${player.shortName}’s teammates`}
     >
       {(searchText) => (
         <QueryBoundary query={teammatesQuery} skeleton={<SearchSkeleton />}>

@@ -19,7 +19,7 @@ export interface Definition {
 
 function DefinitionRow({ term, description, value }: Definition) {
   return (
-    <YStack gap="$xs" paddingVertical={14}>
+    <YStack gap="$xs" paddingVertical="$md">
       <XStack flexWrap="wrap" justifyContent="space-between" columnGap="$md">
         <Heading>{term}</Heading>
         {value ? <Text variant="value">{value}</Text> : null}

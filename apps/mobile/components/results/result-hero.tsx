@@ -22,7 +22,7 @@ export function ResultHero({ teamColor, eyebrow, headline, filterLabels = [] }: 
   return (
     <YStack>
       <TeamGradient color={teamColor} variant="vertical" />
-      <YStack gap={6} paddingHorizontal={20} paddingTop="$xxs" paddingBottom={20}>
+      <YStack gap="$sm" paddingHorizontal="$lg" paddingTop="$xxs" paddingBottom="$lg">
         <Text variant="label" tone="onTeam">
           {eyebrow}
         </Text>

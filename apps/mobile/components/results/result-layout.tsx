@@ -5,6 +5,7 @@ import {
   getTeamBackground,
   IconButton,
   Text,
+  useIsCompact,
   XStack,
   YStack,
 } from "@signal-caller/ui";
@@ -33,6 +34,7 @@ interface ResultBarProps {
 function ResultBar({ backgroundColor, title, action }: ResultBarProps) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isCompact = useIsCompact();
   return (
     <YStack paddingTop={insets.top} backgroundColor={backgroundColor}>
       {isFocused && <StatusBar style="light" />}
@@ -41,7 +43,7 @@ function ResultBar({ backgroundColor, title, action }: ResultBarProps) {
         <YStack flex={1}>
           {title ? (
             <FadeIn>
-              <Text variant="header" tone="onTeam" numberOfLines={1}>
+              <Text variant={isCompact ? "bodyStrong" : "header"} tone="onTeam" numberOfLines={2}>
                 {title}
               </Text>
             </FadeIn>

@@ -21,7 +21,7 @@ export function SampleCard({ filterLabels, exclusions }: SampleCardProps) {
     <Card>
       <Heading>Which games count</Heading>
       {filterLabels.length > 0 && (
-        <XStack role="group" aria-label="Filters" flexWrap="wrap" gap={6}>
+        <XStack role="group" aria-label="Filters" flexWrap="wrap" gap="$sm">
           {filterLabels.map((label) => (
             <Badge key={label} icon={SlidersHorizontalIcon} label={label} />
           ))}

@@ -20,7 +20,7 @@ export function VerdictLegend() {
   return (
     <ListCard>
       {RULES.map(({ verdict, rule }) => (
-        <YStack key={verdict} gap={6} paddingVertical={14}>
+        <YStack key={verdict} gap="$sm" paddingVertical="$md">
           <VerdictBadge verdict={verdict} />
           <Text tone="muted">{rule}</Text>
         </YStack>

@@ -22,7 +22,7 @@ function openBuilder({ spec, player, teammate }: ParseReply, { question }: AskRe
   if (spec && player) {
     addRecentPlayer(player);
     loadScenarioDraft({ spec, player, teammate, question });
-    router.push("/scenario/new");
+    router.navigate("/scenario/new");
   }
 }
 

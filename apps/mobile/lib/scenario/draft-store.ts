@@ -1,20 +1,19 @@
 import { createDraftStore } from "../drafts/draft-store";
 import { createDraftFromSpec, type ScenarioDraft, type ScenarioDraftSource } from "./draft";
 
-const draftStore = createDraftStore<ScenarioDraft>();
-
 export const {
   getDraft: getScenarioDraft,
   saveDraft: saveScenarioDraft,
+  replaceDraft: replaceScenarioDraft,
   useHasDraft: useHasScenarioDraft,
   useRevision: useScenarioDraftRevision,
-} = draftStore;
+} = createDraftStore<ScenarioDraft>();
 
 /** Prefills the builder from a spec, also when the builder is already mounted. */
 export function loadScenarioDraft(source: ScenarioDraftSource): void {
-  draftStore.replaceDraft(createDraftFromSpec(source));
+  replaceScenarioDraft(createDraftFromSpec(source));
 }
 
 export function clearScenarioDraft(): void {
-  draftStore.replaceDraft(null);
+  replaceScenarioDraft(null);
 }

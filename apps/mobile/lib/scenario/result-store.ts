@@ -3,8 +3,11 @@ import { router } from "expo-router";
 import { create } from "zustand";
 
 import { resetOnSignOut } from "../session/user-data";
+import type { ScenarioDraft } from "./draft";
 
-export interface ScenarioRun {
+interface ScenarioRun {
+  /** The builder's values at the time of the run. */
+  draft: ScenarioDraft | null;
   spec: ScenarioSpec;
   result: ScenarioResult;
 }

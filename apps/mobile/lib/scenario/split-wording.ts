@@ -3,7 +3,20 @@ import type { CatalogNumericField } from "@signal-caller/api-client/schema";
 import { type Bounds, parseBounds } from "../filters/bounds";
 import { type CatalogField, type FieldValue, SCORE_MARGIN_FIELD_ID } from "../filters/catalog";
 import { formatBound, formatBounds, formatLevels, isCalendarField } from "../filters/wording";
+import type { RangeOperator } from "./range-split";
 import { getRemainingLevels } from "./split";
+
+/** Returns the label of each operator that leaves one end open. */
+export function getOperatorLabels(
+  field: CatalogNumericField,
+): Record<Exclude<RangeOperator, "between">, string> {
+  if (field.id === SCORE_MARGIN_FIELD_ID) {
+    return { atMost: "Or worse", atLeast: "Or better" };
+  }
+  return isCalendarField(field)
+    ? { atMost: "Up to", atLeast: "From" }
+    : { atMost: "At most", atLeast: "At least" };
+}
 
 function formatComplement(field: CatalogNumericField, [minimum, maximum]: Bounds): string {
   if (field.id === SCORE_MARGIN_FIELD_ID) {

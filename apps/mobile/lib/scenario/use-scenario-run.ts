@@ -8,9 +8,12 @@ import { useNavigation } from "expo-router";
 import { getErrorMessage } from "../api/error-message";
 import { useSessionStore } from "../session/session-store";
 import { createIdempotencyKey, trackRun } from "../usage/runs";
+import type { ScenarioDraft } from "./draft";
+import { getScenarioDraft } from "./draft-store";
 import { openScenarioResult, setUnopenedScenarioRun } from "./result-store";
 
 interface RunRequest {
+  draft: ScenarioDraft | null;
   spec: ScenarioSpec;
   idempotencyKey: string;
 }
@@ -34,11 +37,11 @@ export function useScenarioRun(currentSpec: ScenarioSpec | undefined): ScenarioR
     mutationFn: ({ spec, idempotencyKey }: RunRequest) =>
       trackRun(runScenario(spec, idempotencyKey)),
     // This also runs after the builder has unmounted, so a counted run always keeps its result.
-    onSuccess: (result, { spec }) => {
+    onSuccess: (result, { draft, spec }) => {
       if (navigation.isFocused()) {
-        openScenarioResult({ spec, result });
+        openScenarioResult({ draft, spec, result });
       } else if (useSessionStore.getState().account) {
-        setUnopenedScenarioRun({ spec, result });
+        setUnopenedScenarioRun({ draft, spec, result });
         showToast("Your result is ready in New Scenario");
       }
     },
@@ -60,7 +63,7 @@ export function useScenarioRun(currentSpec: ScenarioSpec | undefined): ScenarioR
       return;
     }
     const idempotencyKey = isRetryable ? variables.idempotencyKey : createIdempotencyKey();
-    mutate({ spec, idempotencyKey });
+    mutate({ draft: getScenarioDraft(), spec, idempotencyKey });
   }
 
   return { startRun, isRunning, retryableError: isRetryable ? error : null };

@@ -1,6 +1,6 @@
 import type { PlayerScope } from "@signal-caller/api-client/players";
 import type { CatalogCategoricalField } from "@signal-caller/api-client/schema";
-import { SPACE, Text, TextLink, XStack, YStack } from "@signal-caller/ui";
+import { SPACE, Text, TextLink, XStack } from "@signal-caller/ui";
 import { useState } from "react";
 
 import type { FieldValue } from "../../../lib/filters/catalog";
@@ -26,16 +26,21 @@ export function LevelSplitEditor({ field, scope, values, onChange }: LevelSplitE
 
   return (
     <>
-      <XStack alignItems="center" justifyContent="space-between" gap="$md">
+      <XStack
+        alignItems="center"
+        justifyContent="space-between"
+        gap="$md"
+        minHeight="$target"
+        marginTop={-SPACE.md}
+        marginBottom={-SPACE.xs}
+      >
         <Text variant="bodyStrong">Side to test</Text>
         {levels.length > 2 && (
-          <YStack marginVertical={-SPACE.md}>
-            <TextLink
-              size="small"
-              label={isMultiple ? "Pick one" : "Pick several"}
-              onPress={toggleSelectionMode}
-            />
-          </YStack>
+          <TextLink
+            size="small"
+            label={isMultiple ? "Pick one" : "Pick several"}
+            onPress={toggleSelectionMode}
+          />
         )}
       </XStack>
       <LevelSelect

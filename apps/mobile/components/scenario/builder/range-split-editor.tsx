@@ -2,12 +2,13 @@ import type { CatalogNumericField } from "@signal-caller/api-client/schema";
 import { RangeSlider, SegmentedControl, Slider, YStack } from "@signal-caller/ui";
 
 import { type Bounds, extendRange, type NumberRange } from "../../../lib/filters/bounds";
-import { formatBounds, isCalendarField } from "../../../lib/filters/wording";
+import { formatBounds } from "../../../lib/filters/wording";
 import {
   convertBounds,
   getRangeOperator,
   type RangeOperator,
 } from "../../../lib/scenario/range-split";
+import { getOperatorLabels } from "../../../lib/scenario/split-wording";
 
 interface RangeSplitEditorProps {
   field: CatalogNumericField;
@@ -20,7 +21,7 @@ export function RangeSplitEditor({ field, sliderRange, bounds, onChange }: Range
   const [min, max] = extendRange(sliderRange, bounds);
   const operator = getRangeOperator(bounds);
   const threshold = bounds[0] ?? bounds[1] ?? min;
-  const isCalendar = isCalendarField(field);
+  const operatorLabels = getOperatorLabels(field);
   const sliderProps = { label: field.label, min, max, valueText: formatBounds(field, bounds) };
 
   return (
@@ -28,8 +29,8 @@ export function RangeSplitEditor({ field, sliderRange, bounds, onChange }: Range
       <SegmentedControl<RangeOperator>
         label="Side to test"
         options={[
-          { value: "atMost", label: isCalendar ? "Up to" : "At most" },
-          { value: "atLeast", label: isCalendar ? "From" : "At least" },
+          { value: "atMost", label: operatorLabels.atMost },
+          { value: "atLeast", label: operatorLabels.atLeast },
           { value: "between", label: "Between" },
         ]}
         value={operator}

@@ -1,4 +1,4 @@
-import { Avatar, ListCard, ListRow, Section } from "@signal-caller/ui";
+import { Avatar, Card, ListRow, Section } from "@signal-caller/ui";
 
 import { openScenarioResult, useUnopenedScenarioRun } from "../../../lib/scenario/result-store";
 
@@ -11,14 +11,14 @@ export function UnopenedResultCard() {
   const { player, title } = run.result;
   return (
     <Section label="Your result is ready">
-      <ListCard>
+      <Card variant="accent" paddingVertical={0}>
         <ListRow
           leading={<Avatar name={player.name} color={player.teamColor} />}
           title={title}
           subtitle="Opening it uses no run"
           onPress={() => openScenarioResult(run)}
         />
-      </ListCard>
+      </Card>
     </Section>
   );
 }

@@ -15,7 +15,7 @@ export function GameRow({ game, decimalPlaces, valueTone = "default" }: GameRowP
   const statLine = game.statLine.replace(/([\d%]) /g, "$1\u00a0");
   return (
     <View accessible>
-      <YStack paddingVertical={10}>
+      <YStack paddingVertical="$md">
         <XStack alignItems="baseline" gap="$md">
           <Text variant="bodyStrong" flex={1}>
             {game.matchup}{" "}

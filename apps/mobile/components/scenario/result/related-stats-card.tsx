@@ -15,7 +15,7 @@ import { Fragment, type ReactNode } from "react";
 
 import { SIDE_KEYS } from "../../../lib/scenario/sides";
 
-const COLUMN_WIDTHS = { sideA: "37%", sideB: "37%", diff: "26%" } as const;
+const COLUMN_WIDTHS = { sideA: "35%", sideB: "37%", diff: "28%" } as const;
 /** Means under this magnitude, such as touchdowns per game, get a second decimal. */
 const SMALL_MEAN_THRESHOLD = 1;
 
@@ -25,7 +25,7 @@ function Cell({ column, ...props }: TextProps & { column: keyof typeof COLUMN_WI
       role="cell"
       tone={column === "diff" ? "default" : column}
       width={COLUMN_WIDTHS[column]}
-      paddingLeft={6}
+      paddingLeft={column === "sideB" ? "$sm" : 0}
       textAlign="right"
       isTabular
       {...props}
@@ -37,7 +37,7 @@ function Cell({ column, ...props }: TextProps & { column: keyof typeof COLUMN_WI
 function Row({ header, children }: { header: ReactNode; children: ReactNode }) {
   const isCompact = useIsCompact();
   return (
-    <XStack role="row" flexWrap="wrap" alignItems="center" paddingVertical={9}>
+    <XStack role="row" flexWrap="wrap" alignItems="center" paddingVertical="$sm">
       <YStack width={isCompact ? "100%" : "36%"}>{header}</YStack>
       <XStack flexGrow={1} flexBasis="60%" alignItems="center">
         {children}

@@ -2,7 +2,7 @@ import { playResultHaptic } from "@signal-caller/ui";
 import { Redirect, router } from "expo-router";
 import { useEffect } from "react";
 
-import { loadScenarioDraft } from "../../../lib/scenario/draft-store";
+import { replaceScenarioDraft } from "../../../lib/scenario/draft-store";
 import { useOpenedScenarioRun } from "../../../lib/scenario/result-store";
 import { EditButton } from "../../results/edit-button";
 import { SavableResult } from "../../saved/savable-result";
@@ -15,10 +15,10 @@ export function ScenarioResultScreen() {
   }, [run]);
 
   if (!run) return <Redirect href="/scenario/new" />;
-  const { spec, result } = run;
+  const { draft, spec, result } = run;
 
   function editScenario() {
-    loadScenarioDraft({ spec, player: result.player, teammate: result.teammate });
+    replaceScenarioDraft(draft);
     router.dismissTo("/scenario/new");
   }
 

@@ -21,8 +21,8 @@ export function ShareCard({ spec, result }: ShareCardProps) {
       <XStack
         alignItems="center"
         gap="$sm"
-        paddingHorizontal={20}
-        paddingVertical={14}
+        paddingHorizontal="$lg"
+        paddingVertical="$md"
         backgroundColor={getTeamBackground(teamColor)}
       >
         <LogoMark size={26} />
@@ -40,7 +40,10 @@ export function ShareCard({ spec, result }: ShareCardProps) {
         <SideCards result={result} variant="brief" />
         <DifferenceCard result={result} />
         <YStack gap="$xxs">
-          <DataFreshness scope={formatSeasonType(spec)} freshness={result.freshness} />
+          <Text variant="captionStrong" textAlign="center">
+            {formatSeasonType(spec)}
+          </Text>
+          <DataFreshness freshness={result.freshness} />
           <Text
             variant="footnote"
             tone="muted"

@@ -5,6 +5,7 @@ import {
   formatCount,
   formatInterval,
   formatNumber,
+  SPACE,
   Text,
   useIsCompact,
   XStack,
@@ -27,9 +28,16 @@ function SideCard({ result, sideKey, variant = "full" }: SideCardsProps & { side
   // No-break spaces make the interval wrap as a unit.
   const interval = formatInterval(lo90, hi90, formatValue).replaceAll(" ", "\u00a0");
   return (
-    <Card role="group" aria-label={label} flex={1} gap={0} padding={14}>
-      <XStack gap={6}>
-        <Circle size={8} marginTop={5} backgroundColor={`$${sideKey}`} />
+    <Card
+      role="group"
+      aria-label={label}
+      flex={1}
+      gap={0}
+      padding={isCompact ? "$md" : "$lg"}
+      paddingRight="$sm"
+    >
+      <XStack gap="$sm">
+        <Circle size={SPACE.sm} marginTop="$xs" backgroundColor={`$${sideKey}`} />
         <Text variant="captionStrong" tone={sideKey}>
           {label}
         </Text>

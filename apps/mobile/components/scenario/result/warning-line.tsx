@@ -2,7 +2,7 @@ import { Text, TriangleAlertIcon, XStack, YStack } from "@signal-caller/ui";
 
 export function WarningLine({ message }: { message: string }) {
   return (
-    <XStack gap={6}>
+    <XStack gap="$sm">
       <YStack paddingTop="$xxs">
         <TriangleAlertIcon size={13} color="$warning" />
       </YStack>
