@@ -78,6 +78,16 @@ test("tied zeros stay closer to 0 than to 1", () => {
   expect(Math.max(...positions)).toBeLessThan(axis.scale(0.5));
 });
 
+test("a block of tied zeros is centered on 0", () => {
+  const { lanes, axis, dotRadius } = layoutEstimationPlot(
+    [buildGroup(repeatValue(0, 75)), buildGroup([3])],
+    WIDTH,
+  );
+  const positions = lanes[0]?.dots.map((dot) => dot.x) ?? [];
+  const center = (Math.min(...positions) + Math.max(...positions)) / 2;
+  expect(Math.abs(center - axis.scale(0))).toBeLessThan(dotRadius);
+});
+
 test("integer values get integer ticks", () => {
   const { axis } = layoutEstimationPlot([buildGroup([0, 1, 2], { low: 0.2, high: 1.8 })], WIDTH);
   expect(axis.ticks.map((tick) => tick.label)).toEqual(["0", "1", "2"]);

@@ -44,12 +44,22 @@ function getDotRadius(groups: readonly EstimationGroup[]): number {
   return largestCount <= 90 ? 3.75 : 3;
 }
 
-function createValueAxis(groups: readonly EstimationGroup[], width: number): Axis {
+/** Returns the left inset that lets each group's block of tied zeros be centered on zero. */
+function getLeftInset(groups: readonly EstimationGroup[], spacing: number): number {
+  const zeroCount = Math.max(
+    ...groups.map(({ observations }) => observations.filter(({ value }) => value === 0).length),
+  );
+  const rowCount = 2 * Math.floor(MAX_SWARM_OFFSET / spacing) + 1;
+  const columnCount = Math.ceil(zeroCount / rowCount);
+  return Math.max(HORIZONTAL_INSET, ((columnCount + 1) / 2) * spacing);
+}
+
+function createValueAxis(groups: readonly EstimationGroup[], range: [number, number]): Axis {
   const values = groups.flatMap((group) => group.observations.map(({ value }) => value));
   const bounds = groups.flatMap(({ low, high }) => [low ?? 0, high ?? 0]);
   return createAxis({
     values: [0, ...values, ...bounds],
-    range: [HORIZONTAL_INSET, width - HORIZONTAL_INSET],
+    range,
     tickCount: 5,
     isInteger: values.every(Number.isInteger),
   });
@@ -60,9 +70,10 @@ export function layoutEstimationPlot(
   groups: readonly EstimationGroup[],
   width: number,
 ): EstimationLayout {
-  const axis = createValueAxis(groups, width);
   const dotRadius = getDotRadius(groups);
-  const swarmOptions = { spacing: 2 * dotRadius + 0.75, maxOffset: MAX_SWARM_OFFSET, width };
+  const spacing = 2 * dotRadius + 0.75;
+  const axis = createValueAxis(groups, [getLeftInset(groups, spacing), width - HORIZONTAL_INSET]);
+  const swarmOptions = { spacing, maxOffset: MAX_SWARM_OFFSET, width };
   const lanes: Lane[] = [];
   let top = 0;
   for (const group of groups) {
