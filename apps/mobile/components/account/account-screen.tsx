@@ -75,7 +75,7 @@ export function AccountScreen() {
         <Text variant="caption" tone="muted">
           Signed in as
         </Text>
-        <Text variant="header">{account.email}</Text>
+        <Text variant="title">{account.email}</Text>
       </YStack>
       <PlanSection account={account} />
       <Section label="Theme">

@@ -32,7 +32,7 @@ export function SignInLayout({ title, description, footer, children }: SignInLay
           <LegalLinks />
         </XStack>
         <YStack gap="$sm">
-          <Heading variant="display" aria-level={1}>
+          <Heading variant={isShort ? "headline" : "display"} aria-level={1}>
             {title}
           </Heading>
           <Text tone="muted">{description}</Text>
