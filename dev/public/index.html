@@ -28,6 +28,10 @@
         min-width: 0;
         outline: none;
       }
+      /* react-native-web ignores `thumbColor` on a switch that is on. */
+      div:has(+ input[role="switch"]) {
+        background-color: white !important;
+      }
       /* The native drawer takes its closed content out of the focus order; the web one does not. */
       [role="navigation"][aria-hidden="true"] {
         visibility: hidden;
