@@ -7,7 +7,7 @@ import { BaseInput, type InputProps } from "./base-input";
 import { FieldFrame, useFieldStatus } from "./field-frame";
 
 const INPUT_STYLE = {
-  width: 96,
+  width: 80,
   fontFamily: FONT_FAMILIES.bold,
   fontSize: 22,
   textAlign: "right",
