@@ -26,14 +26,9 @@ def run_api_process(
 ) -> Iterator[ApiProcess]:
     port = find_free_port()
     command = [sys.executable, "-m", "uvicorn", "signal_caller.main:app", "--log-level=warning"]
-    settings = {
-        "DATABASE_URL": database_url,
-        "JWT_SECRET": jwt_secret,
-        "SMTP_HOST": "127.0.0.1",
-        "MAIL_FROM": "codes@example.com",
-    }
+    environment = os.environ | build_api_environment(database_url, jwt_secret)
     process = subprocess.Popen(
-        [*command, f"--port={port}", f"--workers={worker_count}"], env=os.environ | settings
+        [*command, f"--port={port}", f"--workers={worker_count}"], env=environment
     )
     url = f"http://127.0.0.1:{port}"
     try:
@@ -42,6 +37,16 @@ def run_api_process(
     finally:
         process.terminate()
         process.wait()
+
+
+def build_api_environment(database_url: str, jwt_secret: str) -> dict[str, str]:
+    """Return the environment variables that `ApiSettings` requires."""
+    return {
+        "DATABASE_URL": database_url,
+        "JWT_SECRET": jwt_secret,
+        "SMTP_HOST": "127.0.0.1",
+        "MAIL_FROM": "codes@example.com",
+    }
 
 
 def find_free_port() -> int:

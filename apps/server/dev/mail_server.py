@@ -9,7 +9,7 @@ from typing import Any
 from aiosmtpd import handlers
 from aiosmtpd.controller import Controller
 
-from dev.api_process import find_free_port
+from dev.api_process import STARTUP_TIMEOUT_SECONDS, find_free_port
 
 LOOPBACK_ADDRESS = "127.0.0.1"
 
@@ -37,7 +37,12 @@ def run_mail_server(
     """Serve SMTP from a background thread, and yield its port."""
     port = find_free_port()
     controller = Controller(
-        handler, LOOPBACK_ADDRESS, port, server_hostname="localhost", **(controller_options or {})
+        handler,
+        LOOPBACK_ADDRESS,
+        port,
+        server_hostname="localhost",
+        ready_timeout=STARTUP_TIMEOUT_SECONDS,
+        **(controller_options or {}),
     )
     controller.start()
     try:

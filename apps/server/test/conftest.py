@@ -14,11 +14,24 @@ from sqlalchemy.orm import Session
 from dev.databases import create_temporary_database
 from signal_caller.account.models import User
 from signal_caller.application import create_app
+from signal_caller.config import ApiSettings, SchedulerSettings
 from signal_caller.database import Base, create_database_engine
+from test.support.api import create_client
 from test.support.settings import build_settings
-from test.support.users import build_auth_headers, create_user
+from test.support.users import create_user
 
 pytest_plugins = ["test.support.dataset_fixtures"]
+
+
+@pytest.fixture(scope="session", autouse=True)
+def clear_settings_environment():
+    """`npm test` loads the developer's `.env`, of which only `DATABASE_URL` applies to tests."""
+    field_names = {*ApiSettings.model_fields, *SchedulerSettings.model_fields} - {"database_url"}
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        for name in list(os.environ):
+            if name.lower().startswith(tuple(field_names)):
+                monkeypatch.delenv(name)
+        yield
 
 
 @pytest.fixture(scope="session")
@@ -95,9 +108,9 @@ def anonymous_client(app):
 
 @pytest.fixture
 def free_client(app, free_user):
-    return TestClient(app, headers=build_auth_headers(free_user))
+    return create_client(app, free_user)
 
 
 @pytest.fixture
 def elite_client(app, elite_user):
-    return TestClient(app, headers=build_auth_headers(elite_user))
+    return create_client(app, elite_user)

@@ -9,19 +9,17 @@ from dev.sample_dataset.writer import write_sample_dataset
 from signal_caller.dataset.models import DatasetVersion, Game, PlayerGameLog, TeamGame, TeamPlay
 from signal_caller.importer.service import import_dataset
 from test.importer.stored_rows import count_orphans
+from test.scenario.specs import build_split_spec, build_teammate_spec, run_scenario
 
 pytestmark = pytest.mark.dataset("sample")
 
-
-def run_scenario(client, player_name, **question):
-    defaults = {"stat": "fpPpr", "seasons": [2024, 2026], "filters": {"items": []}}
-    spec = defaults | {"playerId": PLAYER_IDS_BY_NAME[player_name]} | question
-    return client.post("/scenario/run", json=spec).json()
+SEASONS = [2024, 2026]
 
 
 def run_with_without(client, player_name, teammate_name):
-    teammate_id = PLAYER_IDS_BY_NAME[teammate_name]
-    return run_scenario(client, player_name, mode="withWithout", teammateId=teammate_id)
+    player_id, teammate_id = PLAYER_IDS_BY_NAME[player_name], PLAYER_IDS_BY_NAME[teammate_name]
+    spec = build_teammate_spec(playerId=player_id, teammateId=teammate_id, seasons=SEASONS)
+    return run_scenario(client, spec)
 
 
 @pytest.mark.parametrize(
@@ -47,9 +45,10 @@ def test_planted_noise_has_a_p_value_of_0_40(free_client):
 
 
 def test_planted_dome_split_is_a_clear_effect(free_client):
-    result = run_scenario(
-        free_client, "Xavier Pemberton", mode="split", splitField="roof", splitValue="dome"
-    )
+    player_id = PLAYER_IDS_BY_NAME["Xavier Pemberton"]
+    spec = build_split_spec("roof", "dome", playerId=player_id, seasons=SEASONS)
+
+    result = run_scenario(free_client, spec)
 
     assert (result["verdict"], result["direction"]) == ("Clear effect", "up")
 

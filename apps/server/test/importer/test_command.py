@@ -7,13 +7,13 @@ from alembic import command
 from sqlalchemy import select, text
 from typer.testing import CliRunner
 
-from dev.api_process import wait_until
 from dev.databases import create_alembic_config, create_temporary_database, replace_database_name
 from signal_caller.cli import app
 from signal_caller.dataset.models import Game
 from test.importer.nflverse_files import GAME_ID
 from test.importer.stored_rows import hash_dataset
 from test.support.command import COMMAND
+from test.support.locks import wait_for_advisory_lock_release, wait_for_blocked_transaction
 
 LATER_GAME_ID = "2025_02_MIA_BUF"
 
@@ -29,15 +29,6 @@ def run_command(files, database_url):
         )
 
     return invoke_import
-
-
-def count_locks(engine, condition):
-    statement = f"""
-        SELECT count(*) FROM pg_locks JOIN pg_database ON pg_database.oid = database
-        WHERE datname = current_database() AND {condition}
-    """
-    with engine.connect() as connection:
-        return connection.scalar(text(statement))
 
 
 def test_success_prints_progress_and_the_report_and_exits_with_0(run_command):
@@ -133,10 +124,10 @@ def test_killed_import_leaves_the_dataset_and_frees_the_lock(
             arguments, env=os.environ | {"DATABASE_URL": database_url}
         ) as process:
             try:
-                wait_until(lambda: count_locks(engine, "NOT granted") == 1, timeout_seconds=120)
+                wait_for_blocked_transaction(engine)
             finally:
                 process.kill()
-    wait_until(lambda: count_locks(engine, "locktype = 'advisory'") == 0, timeout_seconds=30)
+    wait_for_advisory_lock_release(engine)
 
     assert hash_dataset(engine) == original_rows
     run_import()

@@ -51,7 +51,7 @@ def test_csv_dialect_gives_the_same_rows(files, options):
         pytest.param(lambda table: table.assign(team=[" mia", "Buf "]), id="spaces and case"),
     ],
 )
-def test_harmless_edit_gives_the_same_rows(files, edit_table):
+def test_equivalent_table_gives_the_same_rows(files, edit_table):
     edit_table(files.build_frame(STEM)).to_csv(files.get_path(STEM), index=False)
 
     assert read_rows(files.get_path(STEM)) == EXPECTED_ROWS

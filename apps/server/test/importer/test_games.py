@@ -82,7 +82,7 @@ def test_old_team_code_becomes_the_franchise_code(files, code, franchise):
         ("2025_01_KC_LAC", "dome", ("outdoor", "outdoor")),
     ],
 )
-def test_roof_and_venue_type(files, game_id, source_roof, expected):
+def test_source_roof_is_mapped_to_a_roof_and_a_venue_type(files, game_id, source_roof, expected):
     files.add_game(game_id, roof=source_roof)
 
     game = load_game(files, game_id)
@@ -128,7 +128,9 @@ def test_surface_corrections_apply_to_their_seasons_only(files, game_id, expecte
     ],
     ids=["schedule first", "from text", "calm", "blank text", "implausible wind", "indoors"],
 )
-def test_weather(files, run_import, session, columns, weather_text, expected):
+def test_outdoor_weather_comes_from_the_schedule_and_else_from_the_plays(
+    files, run_import, session, columns, weather_text, expected
+):
     files.tables["games"][0].update(columns)
     files.add_play("run", weather=weather_text)
 

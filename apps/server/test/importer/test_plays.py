@@ -59,7 +59,7 @@ CREDIT_CASES = {
 
 
 @pytest.mark.parametrize(("play", "expected"), CREDIT_CASES.values(), ids=CREDIT_CASES)
-def test_play_credits(files, play, expected):
+def test_play_is_credited_to_the_players_in_it(files, play, expected):
     files.add_play(**play)
     files.write_files()
 

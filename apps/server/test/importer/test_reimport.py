@@ -7,6 +7,7 @@ from signal_caller.importer.errors import ImportInProgressError, RemovalRefusedE
 from signal_caller.importer.service import import_dataset
 from test.importer.nflverse_files import GAME_ID
 from test.importer.stored_rows import hash_dataset
+from test.scenario.specs import build_split_spec
 
 EARLIER_GAME_ID = "2024_01_MIA_BUF"
 LATER_GAME_ID = "2025_02_MIA_BUF"
@@ -162,15 +163,7 @@ def test_second_import_is_refused_while_one_runs(files, run_import, engine, sess
 
 
 def test_running_api_answers_from_the_old_data_until_the_commit(files, run_import, free_client):
-    spec = {
-        "playerId": "BUF-te",
-        "stat": "targets",
-        "mode": "split",
-        "splitField": "location",
-        "splitValue": "home",
-        "seasons": [2025, 2025],
-        "filters": {"items": []},
-    }
+    spec = build_split_spec(playerId="BUF-te", stat="targets", seasons=[2025, 2025])
     answers = []
 
     def run_scenario():

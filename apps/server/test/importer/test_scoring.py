@@ -22,7 +22,7 @@ def score_stats(files, **columns):
         ({"fg_made_40_49": 1, "fg_made_50_59": 1, "fg_made_60_": 1, "fg_att": 5}, 14),
     ],
 )
-def test_standard_points(files, columns, expected_points):
+def test_each_stat_scores_its_standard_points(files, columns, expected_points):
     assert score_stats(files, **columns)["fp_standard"] == expected_points
 
 

@@ -4,6 +4,7 @@ import json
 from pathlib import Path
 
 from signal_caller.saved.schemas import FORMAT_VERSION
+from test.support.api import post_json
 
 FIXTURE_DIRECTORY = Path(__file__).parent / "fixtures"
 ITEM_TYPES = ["scenario", "analysis"]
@@ -23,9 +24,7 @@ def build_result(item_type="scenario", **overrides):
 
 
 def post_item(client, body):
-    """Unlike httpx's encoder, `json.dumps` writes NaN and lone surrogates."""
-    headers = {"Content-Type": "application/json"}
-    return client.post("/saved", content=json.dumps(body), headers=headers)
+    return post_json(client, "/saved", body)
 
 
 def save_item(client, item_type="scenario", **overrides):

@@ -2,17 +2,17 @@ from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
-from fastapi.testclient import TestClient
 
 from signal_caller.saved.schemas import SaveScenarioRequest
 from signal_caller.saved.service import create_item
 from test.saved.items import ITEM_TYPES, build_body, build_result, list_items, post_item, save_item
-from test.support.users import build_auth_headers, create_user
+from test.support.api import create_client, get_error
+from test.support.users import create_user
 
 
 @pytest.fixture
 def other_client(app, session):
-    return TestClient(app, headers=build_auth_headers(create_user(session, "elite")))
+    return create_client(app, create_user(session, "elite"))
 
 
 @pytest.mark.parametrize("item_type", ITEM_TYPES)
@@ -42,7 +42,7 @@ def test_list_has_the_verdict_or_fit_but_no_result(elite_client):
 def test_free_user_cannot_save(free_client):
     response = post_item(free_client, build_body())
 
-    assert (response.status_code, response.json()["code"]) == (403, "elite_required")
+    assert get_error(response) == (403, "elite_required")
 
 
 @pytest.mark.parametrize(

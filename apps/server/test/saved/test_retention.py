@@ -8,6 +8,7 @@ from dev.users import set_plan
 from signal_caller.saved.models import SavedItem
 from signal_caller.saved.retention import delete_expired_items
 from test.saved.items import build_result, save_item
+from test.support.api import get_error
 
 DOWNGRADE_TIME = datetime(2026, 1, 1, 12, tzinfo=UTC)
 DELETION_TIME = datetime(2026, 4, 1, 12, tzinfo=UTC)
@@ -39,7 +40,7 @@ def test_list_has_the_deletion_time_after_a_downgrade(elite_client, url):
 def test_content_is_read_only_after_a_downgrade(elite_client, url, update):
     response = elite_client.patch(url, json=update)
 
-    assert (response.status_code, response.json()["code"]) == (403, "elite_required")
+    assert get_error(response) == (403, "elite_required")
 
 
 def test_item_still_reopens_as_it_was_left_after_a_downgrade(elite_client, url):
@@ -65,7 +66,8 @@ def test_job_deletes_items_90_days_after_the_downgrade(
     assert elite_client.get(url).status_code == expected_status
 
 
-def test_subscribing_again_keeps_the_items(session, elite_user, elite_client, url):
+def test_subscribing_again_keeps_the_items(session, elite_user, elite_client, url, time_machine):
+    time_machine.move_to(DELETION_TIME)
     receipt = {"store": "apple", "receipt": f"fake:{elite_user.id}:1"}
     elite_client.post("/billing/receipt", json=receipt)
 

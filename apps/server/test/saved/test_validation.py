@@ -1,6 +1,7 @@
 import pytest
 
 from test.saved.items import build_body, build_result, list_items, post_item, save_item
+from test.support.api import get_error
 
 INVALID_FIELDS = {
     "empty title": {"title": ""},
@@ -31,7 +32,7 @@ INVALID_POST_FIELDS = INVALID_FIELDS | {
 def test_invalid_item_gets_422_and_is_not_saved(elite_client, fields):
     response = post_item(elite_client, build_body(**fields))
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")
     assert list_items(elite_client) == []
 
 
@@ -59,7 +60,7 @@ def test_item_over_256_kb_gets_413(elite_client):
 
     response = post_item(elite_client, build_body(result=result))
 
-    assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
+    assert get_error(response) == (413, "payload_too_large")
 
 
 def test_nul_inside_a_result_is_stored_unchanged(elite_client):

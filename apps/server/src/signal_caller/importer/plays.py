@@ -2,13 +2,13 @@
 
 import pandas as pd
 
+from signal_caller.dataset.catalog.fields import OVERTIME_QUARTER
 from signal_caller.importer.play_credits import credit_plays
 from signal_caller.importer.scoring import add_derived_stats
 from signal_caller.importer.season_sources import PLAYER_GAME_KEY
 from signal_caller.importer.sources.play_by_play import OFFENSIVE_PLAY_TYPES
 
 PLAY_KEY = ["game_id", "play_id"]
-OVERTIME_QUARTER = 5
 
 
 def build_play_logs(plays: pd.DataFrame, game_logs: pd.DataFrame) -> pd.DataFrame:
