@@ -14,6 +14,13 @@ def test_migrations_match_the_models(engine):
     assert differences == []
 
 
+def test_every_foreign_key_refers_to_the_user():
+    """`convert_database_error` reports any foreign key violation as a deleted user."""
+    keys = [key for table in Base.metadata.tables.values() for key in table.foreign_keys]
+
+    assert {key.target_fullname for key in keys} == {"users.id"}
+
+
 def test_downgrade_removes_every_table():
     with create_temporary_database() as database_url:
         command.downgrade(create_alembic_config(database_url), "base")

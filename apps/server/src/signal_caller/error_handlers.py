@@ -1,22 +1,20 @@
 """Gives every failure the same JSON body: `{"code": ..., "message": ...}`."""
 
-import logging
 from collections.abc import Mapping
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import SQLAlchemyError
 from starlette.exceptions import HTTPException
 
+from signal_caller.database_errors import convert_database_error
 from signal_caller.errors import ApiError, ErrorCode, ErrorResponse
-
-logger = logging.getLogger(__name__)
 
 CODES_BY_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.PAYLOAD_TOO_LARGE}
 
 
-def build_error_response(
+def _build_error_response(
     status_code: int, code: ErrorCode, message: str, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:
     body = ErrorResponse(code=code, message=message)
@@ -26,7 +24,7 @@ def build_error_response(
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
-        return build_error_response(error.status_code, error.code, error.message, error.headers)
+        return _build_error_response(error.status_code, error.code, error.message, error.headers)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
@@ -35,21 +33,21 @@ def add_error_handlers(app: FastAPI) -> None:
         is_whole_source = not path or first_error["type"] == "json_invalid"
         parameter = source if is_whole_source else ".".join(map(str, path))
         reason = first_error["msg"].removeprefix("Value error, ")
-        return build_error_response(422, ErrorCode.INVALID_REQUEST, f"{parameter}: {reason}")
+        return _build_error_response(422, ErrorCode.INVALID_REQUEST, f"{parameter}: {reason}")
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
         code = CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
-        return build_error_response(error.status_code, code, error.detail, error.headers)
+        return _build_error_response(error.status_code, code, error.detail, error.headers)
 
-    @app.exception_handler(OperationalError)
-    async def handle_database_error(_: Request, error: OperationalError) -> JSONResponse:
-        logger.error("Database operation failed: %s", error.orig)
-        return build_error_response(
-            503, ErrorCode.DATABASE_UNAVAILABLE, "The database is unavailable."
-        )
+    @app.exception_handler(SQLAlchemyError)
+    async def handle_database_error(request: Request, error: SQLAlchemyError) -> JSONResponse:
+        api_error = convert_database_error(error)
+        if api_error is None:
+            raise error
+        return await handle_api_error(request, api_error)
 
     # Starlette re-raises the exception after this handler, so the server logs its traceback.
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
-        return build_error_response(500, ErrorCode.INTERNAL_ERROR, "Internal server error.")
+        return _build_error_response(500, ErrorCode.INTERNAL_ERROR, "Internal server error.")

@@ -2,9 +2,11 @@ import json
 
 from dev.sample_dataset.league import PLAYER_IDS_BY_NAME
 from signal_caller.dataset.catalog.fields import FIELDS
+from test.support.api import build_filters
 
 # In the sample dataset. Six of his games went to overtime.
 RECEIVER_ID = PLAYER_IDS_BY_NAME["Amari Lockridge"]
+IDEMPOTENCY_HEADER = {"Idempotency-Key": "run-1"}
 
 
 def build_spec(subject=RECEIVER_ID, fields=("targets",), filters=(), strength=None, **overrides):
@@ -16,9 +18,7 @@ def build_spec(subject=RECEIVER_ID, fields=("targets",), filters=(), strength=No
         "model": "linear",
         "reg": "none",
         "lambda": strength,
-        "filters": {
-            "items": [dict(zip(("field", "op", "values"), item, strict=True)) for item in filters]
-        },
+        "filters": build_filters(*filters),
     } | overrides
 
 

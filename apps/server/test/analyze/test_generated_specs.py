@@ -8,7 +8,7 @@ from signal_caller.dataset.catalog.stats import POSITION_LABELS, STATS
 from signal_caller.dataset.snapshot import get_snapshot
 from signal_caller.usage.models import DailyUsage
 from test.analyze.support import build_spec, parse_events
-from test.scenario.test_generated_specs import generate_condition
+from test.support.strategies import generate_condition
 
 EXPECTED_OUTCOMES = {"done", "invalid_request", "invalid_model", "too_few_games"}
 

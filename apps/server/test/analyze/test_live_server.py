@@ -1,5 +1,6 @@
 """Disconnects and concurrency against uvicorn, because `TestClient` buffers a stream."""
 
+import asyncio
 import socket
 import threading
 from concurrent.futures import ThreadPoolExecutor
@@ -8,7 +9,7 @@ from contextlib import ExitStack, contextmanager
 import httpx
 import pytest
 import uvicorn
-from threadpoolctl import threadpool_info
+from threadpoolctl import threadpool_info, threadpool_limits
 
 from dev.analysis_faults import enable_analysis_faults
 from dev.api_process import wait_until
@@ -16,6 +17,7 @@ from signal_caller.analyze import concurrency
 from signal_caller.analyze.router import get_fit_function
 from signal_caller.analyze.service import fit_analysis
 from test.analyze.support import (
+    IDEMPOTENCY_HEADER,
     RECEIVER_ID,
     build_spec,
     get_stream_error,
@@ -28,7 +30,6 @@ from test.support.users import build_auth_headers
 pytestmark = pytest.mark.dataset("sample")
 
 TIMEOUT_SECONDS = 60
-KEY_HEADER = {"Idempotency-Key": "tap-1"}
 JAMARR_CHASE_ID = "00-0036900"
 
 
@@ -76,7 +77,7 @@ def open_stream(client, spec, headers=None):
 
 
 def disconnect_during_fit(server, client, release_event, spec):
-    with open_stream(client, spec, KEY_HEADER) as event_names:
+    with open_stream(client, spec, IDEMPOTENCY_HEADER) as event_names:
         assert next(event_names) == "step"
     wait_until(lambda: not server.server_state.connections, TIMEOUT_SECONDS)
     release_event.set()
@@ -97,17 +98,17 @@ def test_disconnect_during_the_fit_counts_no_run(server, client, release_event):
 def test_disconnect_frees_the_slot_and_the_retry_is_counted_once(server, client, release_event):
     disconnect_during_fit(server, client, release_event, build_spec("WR"))
 
-    run_analysis(client, build_spec("WR"), KEY_HEADER)
+    run_analysis(client, build_spec("WR"), IDEMPOTENCY_HEADER)
 
     assert get_used_run_count(client) == 1
 
 
 def test_retry_after_a_disconnect_at_the_first_coefficient_is_not_counted_again(client):
-    with open_stream(client, build_spec(), KEY_HEADER) as event_names:
+    with open_stream(client, build_spec(), IDEMPOTENCY_HEADER) as event_names:
         assert "coef" in event_names
     assert get_used_run_count(client) == 1
 
-    run_analysis(client, build_spec(), KEY_HEADER)
+    run_analysis(client, build_spec(), IDEMPOTENCY_HEADER)
 
     assert get_used_run_count(client) == 1
 
@@ -115,7 +116,8 @@ def test_retry_after_a_disconnect_at_the_first_coefficient_is_not_counted_again(
 def test_retry_that_overlaps_its_first_attempt_is_counted_once(client, release_event):
     with ExitStack() as stack:
         streams = [
-            stack.enter_context(open_stream(client, build_spec(), KEY_HEADER)) for _ in range(2)
+            stack.enter_context(open_stream(client, build_spec(), IDEMPOTENCY_HEADER))
+            for _ in range(2)
         ]
         release_event.set()
 
@@ -165,10 +167,16 @@ def test_position_group_that_waits_too_long_gets_server_busy(client, release_eve
         assert get_stream_error(client, build_spec("RB"))["code"] == "server_busy"
 
 
-def test_server_limits_blas_to_one_thread(server):
-    pools = [pool for pool in threadpool_info() if pool["user_api"] == "blas"]
+def test_running_app_limits_blas_to_one_thread(app):
+    async def inspect_worker_thread():
+        async with app.router.lifespan_context(app):
+            return await asyncio.to_thread(threadpool_info)
 
-    assert {pool["num_threads"] for pool in pools} <= {1}
+    with threadpool_limits(limits=2):
+        pools = asyncio.run(inspect_worker_thread())
+
+    # The set is empty where NumPy uses Apple's Accelerate, which has no thread setting.
+    assert {pool["num_threads"] for pool in pools if pool["user_api"] == "blas"} <= {1}
 
 
 @pytest.mark.dataset("nflverse")

@@ -9,6 +9,7 @@ from test.analyze.support import (
     get_row_labels,
     run_analysis,
 )
+from test.support.dataset import publish_dataset
 
 TARGETS = [4, 9, 6, 12, 3, 8, 10, 5, 7, 11, 2, 13]
 NOISE = [0.5, -0.3, -0.6, 0.4, 0.1, 0.7, -0.5, -0.2, 0.3, -0.4, -0.1, 0.1]
@@ -96,17 +97,32 @@ def test_baseline_is_the_requested_or_most_frequent_or_first_level(
     assert get_row_labels(run_analysis(free_client, spec)) == [expected]
 
 
-def test_exponential_model_counts_excluded_rows_and_gives_percent_change(free_client, create_games):
-    create_games(fp_ppr=[0, -1.5, *(1.2**count for count in TARGETS[2:])], targets=TARGETS)
+def test_position_group_defaults_to_the_last_three_seasons(session, free_client, create_games):
+    create_games(fp_ppr=POINTS, targets=TARGETS)
+    publish_dataset(session, first_season=2016)
+
+    assert run_analysis(free_client, build_spec("WR"))["seasons"] == [2022, 2024]
+
+
+def test_exponential_model_is_on_the_log_scale_with_a_percent_change(free_client, create_games):
+    create_games(fp_ppr=[1.2**count for count in TARGETS], targets=TARGETS)
 
     result = run_analysis(free_client, build_spec(model="exponential"))
 
     (coefficient,) = result["coefficients"]
     assert (coefficient["est"], coefficient["percentChange"]) == pytest.approx((math.log(1.2), 20))
+    assert result["fitNote"].endswith("R² and RMSE are on the log scale.")
+
+
+def test_exponential_model_excludes_and_counts_nonpositive_rows(free_client, create_games):
+    create_games(fp_ppr=[0, -1.5, *POINTS[2:]], targets=TARGETS)
+
+    result = run_analysis(free_client, build_spec(model="exponential"))
+
+    assert result["n"] == 10
     assert get_messages(result, "excluded") == [
         "2 games left out: an exponential model needs PPR points above 0."
     ]
-    assert result["fitNote"].endswith("R² and RMSE are on the log scale.")
 
 
 def test_games_without_a_predictor_value_are_counted_by_reason(free_client, create_games):

@@ -8,6 +8,7 @@ from test.analyze.support import (
     get_used_run_count,
     run_analysis,
 )
+from test.support.api import get_error
 
 POINTS = [8, 21, 13, 5, 17, 11, 24]
 TARGETS = [4, 9, 6, 5, 7, 8, 12]
@@ -105,7 +106,7 @@ def test_parameter_count_plus_five_games_are_enough(free_client):
 def test_refusal_has_its_own_status(free_client, options, status_code, code):
     response = free_client.post("/analyze/run", json=build_spec(**options))
 
-    assert (response.status_code, response.json()["code"]) == (status_code, code)
+    assert get_error(response) == (status_code, code)
 
 
 def test_run_needs_a_token(anonymous_client):

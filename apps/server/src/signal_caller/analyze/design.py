@@ -16,8 +16,8 @@ from signal_caller.inference.comparison import FloatArray
 from signal_caller.inference.regression_checks import find_independent_columns, is_constant
 from signal_caller.inference.regression_types import IntArray
 
-# The player-games that a model needs beyond its parameter count.
-MIN_SPARE_GAME_COUNT = 5
+# Residual degrees of freedom, counted in player-games and not in rows.
+MIN_RESIDUAL_DF = 5
 MIN_LEVEL_GAME_COUNT = 4
 # Resampling fewer players gives intervals that are far too narrow.
 MIN_BOOTSTRAP_PLAYER_COUNT = 10
@@ -91,7 +91,7 @@ def build_design(question: AnalysisQuestion, sample: AnalysisSample) -> Design:
 
 def _check_game_count(sample: AnalysisSample, term_count: int) -> None:
     parameter_count = term_count + 1
-    required_count = parameter_count + MIN_SPARE_GAME_COUNT
+    required_count = parameter_count + MIN_RESIDUAL_DF
     if sample.game_count < required_count:
         raise TooFewGamesError(sample.game_count, required_count)
 

@@ -140,7 +140,7 @@ def _check_exclusions(question: AnalysisQuestion, sample: AnalysisSample) -> Fin
         yield "excluded", "info", f"{format_game_count(item.game_count)} left out: {item.reason}."
     response = lowercase_label(question.response.label)
     for row_count, reason in [
-        (sample.playless_row_count, "the offense ran no play"),
+        (sample.zero_play_row_count, "the offense ran no play"),
         (sample.nonpositive_row_count, f"an exponential model needs {response} above 0"),
     ]:
         if row_count:

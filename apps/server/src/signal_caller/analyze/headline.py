@@ -6,7 +6,7 @@ from signal_caller.analyze.design import Design, LevelTerm, Term
 from signal_caller.analyze.question import AnalysisQuestion
 from signal_caller.dataset.catalog.fields import OVERTIME_QUARTER
 from signal_caller.dataset.catalog.stats import POSITION_LABELS, STATS
-from signal_caller.dataset.wording import lowercase_label
+from signal_caller.dataset.wording import format_possessive, lowercase_label
 from signal_caller.inference.regression import TermEstimate
 
 # Among this many comparisons, an interval that excludes zero by chance alone is likely.
@@ -33,7 +33,7 @@ def format_headline(
     question: AnalysisQuestion, design: Design, estimates: Estimates, is_exact: bool
 ) -> str:
     subject = question.player.name if question.player else POSITION_LABELS[question.position]
-    possessive = f"{subject}’" if subject.endswith("s") else f"{subject}’s"
+    possessive = format_possessive(subject)
     response = lowercase_label(question.response.label)
     predictors = _name_predictors(question)
     if is_exact:

@@ -11,7 +11,7 @@ from signal_caller.dataset.conditions import Condition
 from signal_caller.dataset.filters import compile_filters
 from signal_caller.dataset.models import Position
 from signal_caller.dataset.schemas import DataFreshness, PlayerSummary
-from signal_caller.dataset.snapshot import DEFAULT_SEASON_COUNT, DatasetSnapshot
+from signal_caller.dataset.snapshot import DatasetSnapshot, select_default_seasons
 from signal_caller.errors import InvalidParameterError
 from signal_caller.inference.regression_types import Penalty
 
@@ -92,13 +92,16 @@ def resolve_question(spec: AnalysisSpec, plan: Plan, snapshot: DatasetSnapshot) 
     if is_play_level:
         _reject_game_only_stats(spec)
 
+    default_seasons = (
+        player.default_seasons if player else select_default_seasons(*snapshot.seasons)
+    )
     return AnalysisQuestion(
         spec=spec,
         player=player,
         position=position,
         response=response,
         predictors=predictors,
-        seasons=spec.seasons or _get_default_seasons(player, snapshot),
+        seasons=spec.seasons or default_seasons,
         filters=filters,
         freshness=snapshot.play_freshness if is_play_level else snapshot.freshness,
     )
@@ -112,15 +115,6 @@ def _resolve_subject(
             return None, position
     player = snapshot.get_player(subject, "subject")
     return player, player.position
-
-
-def _get_default_seasons(
-    player: PlayerSummary | None, snapshot: DatasetSnapshot
-) -> tuple[int, int]:
-    if player is not None:
-        return player.default_seasons
-    first_season, last_season = snapshot.seasons
-    return max(first_season, last_season - DEFAULT_SEASON_COUNT + 1), last_season
 
 
 def _resolve_predictor(

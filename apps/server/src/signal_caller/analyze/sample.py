@@ -34,7 +34,7 @@ class AnalysisSample:
     player: PlayerSummary | None
     excluded_games: list[Exclusion]
     # Rows without an offensive play, which have no mean score margin or yards to go.
-    playless_row_count: int
+    zero_play_row_count: int
     # Rows whose response has no logarithm.
     nonpositive_row_count: int
 
@@ -66,7 +66,7 @@ def load_sample(session: Session, question: AnalysisQuestion) -> AnalysisSample:
         rows=usable_rows,
         player=question.player and apply_latest_team(question.player, observations.rows),
         excluded_games=observations.exclusions,
-        playless_row_count=len(rows) - len(complete_rows),
+        zero_play_row_count=len(rows) - len(complete_rows),
         nonpositive_row_count=len(complete_rows) - len(usable_rows),
     )
 

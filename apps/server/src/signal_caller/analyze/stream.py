@@ -7,7 +7,6 @@ from dataclasses import dataclass
 from anyio import to_thread
 from fastapi import Request
 from pydantic import BaseModel
-from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session, sessionmaker
 from sse_starlette import ServerSentEvent
 
@@ -15,7 +14,8 @@ from signal_caller.analyze.concurrency import acquire_analysis_slot
 from signal_caller.analyze.question import AnalysisQuestion
 from signal_caller.analyze.schemas import AnalysisStep
 from signal_caller.analyze.service import FitAnalysis, load_design
-from signal_caller.errors import ApiError, ErrorCode, ErrorResponse
+from signal_caller.database_errors import convert_database_error
+from signal_caller.errors import ApiError, ErrorResponse
 from signal_caller.usage.quota import RunRequest, count_run
 
 logger = logging.getLogger(__name__)
@@ -65,9 +65,8 @@ def _build_event(name: str, payload: BaseModel) -> ServerSentEvent:
 
 
 def _report_error(error: Exception) -> ErrorResponse:
-    if isinstance(error, ApiError):
-        return error.to_response()
-    logger.error("Analysis failed", exc_info=error)
-    is_database_error = isinstance(error, OperationalError)
-    code = ErrorCode.DATABASE_UNAVAILABLE if is_database_error else ErrorCode.INTERNAL_ERROR
-    return ErrorResponse(code=code, message="The analysis failed and was not counted.")
+    api_error = error if isinstance(error, ApiError) else convert_database_error(error)
+    if api_error is None:
+        logger.error("Analysis failed", exc_info=error)
+        api_error = ApiError("The analysis failed and was not counted.")
+    return api_error.to_response()

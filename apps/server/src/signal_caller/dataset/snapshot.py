@@ -59,6 +59,10 @@ def get_snapshot(session: Session) -> DatasetSnapshot:
     return snapshot
 
 
+def select_default_seasons(first_season: int, last_season: int) -> tuple[int, int]:
+    return max(first_season, last_season - DEFAULT_SEASON_COUNT + 1), last_season
+
+
 def _load_snapshot(session: Session, version: DatasetVersion) -> DatasetSnapshot:
     players = session.scalars(select(Player).order_by(Player.relevance.desc(), Player.id)).all()
     quarterback_ids = set(session.scalars(select(TeamGame.quarterback_id).distinct()))
@@ -78,7 +82,6 @@ def _load_snapshot(session: Session, version: DatasetVersion) -> DatasetSnapshot
 
 
 def _summarize_player(player: Player) -> PlayerSummary:
-    default_first_season = max(player.first_season, player.last_season - DEFAULT_SEASON_COUNT + 1)
     return PlayerSummary(
         id=player.id,
         name=player.name,
@@ -88,7 +91,7 @@ def _summarize_player(player: Player) -> PlayerSummary:
         team_color=TEAMS[player.team].color,
         first_season=player.first_season,
         last_season=player.last_season,
-        default_seasons=(default_first_season, player.last_season),
+        default_seasons=select_default_seasons(player.first_season, player.last_season),
     )
 
 
