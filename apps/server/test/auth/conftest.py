@@ -1,7 +1,6 @@
 from datetime import UTC, datetime
 
 import pytest
-from fastapi.testclient import TestClient
 
 from dev.mail_server import run_mail_server
 from signal_caller.auth import mail
@@ -27,8 +26,8 @@ def settings(database_url, sink):
 
 
 @pytest.fixture
-def client(app):
-    return TestClient(app)
+def client(anonymous_client):
+    return anonymous_client
 
 
 @pytest.fixture

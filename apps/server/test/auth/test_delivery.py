@@ -1,12 +1,14 @@
 """`TestClient` returns a response only after its background tasks have ended."""
 
+import asyncio
 import logging
 import socket
 
 from dev.api_process import find_free_port
 from dev.mail_server import extract_code
 from signal_caller.auth import mail
-from test.auth.requests import EMAIL, request_code, verify_code
+from test.auth.requests import EMAIL, build_wrong_code, request_code, verify_code
+from test.support.api import get_error
 
 
 def test_slow_server_gets_the_same_code_again_in_the_background(client, settings, sink):
@@ -63,7 +65,7 @@ def test_unreachable_server_gets_503(client, settings):
 
     response = request_code(client)
 
-    assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
+    assert get_error(response) == (503, "mail_unavailable")
 
 
 def test_503_starts_no_rate_limit(client, settings):
@@ -87,3 +89,18 @@ def test_logs_hold_no_address_code_or_token(client, sink, caplog):
     log_text = "\n".join(text for name, _, text in caplog.record_tuples if name != "mail.log")
     assert "SMTPRecipientRefused: 550" in log_text
     assert [value for value in (EMAIL, sink.get_latest_code(), token) if value in log_text] == []
+
+
+def test_undelivered_code_with_a_failed_attempt_counts_against_the_hourly_cap(
+    client, settings, monkeypatch
+):
+    async def verify_wrong_code_and_fail(message, *_):
+        await asyncio.to_thread(verify_code, client, build_wrong_code(extract_code(message)))
+        return mail.DeliveryStatus.UNAVAILABLE
+
+    monkeypatch.setattr("signal_caller.auth.service.send_message", verify_wrong_code_and_fail)
+    settings.max_codes_per_email_per_hour = 2
+
+    status_codes = [request_code(client).status_code for _ in range(3)]
+
+    assert status_codes == [503, 503, 429]

@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 from signal_caller.auth.codes import delete_codes_by_email, delete_expired_codes
 from signal_caller.auth.models import SignInCode
 from test.auth.requests import EMAIL, request_code, verify_code
+from test.support.api import get_error
 from test.support.settings import JWT_SECRET
 
 pytestmark = pytest.mark.usefixtures("clock")
@@ -23,7 +24,7 @@ def test_resend_within_30_seconds_gets_429_with_retry_after(client, sink, clock)
 
     response = request_code(client)
 
-    assert (response.status_code, response.json()["code"]) == (429, "resend_too_soon")
+    assert get_error(response) == (429, "resend_too_soon")
     assert response.headers["Retry-After"] == "18"
     assert len(sink.messages) == 1
 
@@ -52,7 +53,7 @@ def test_address_cap_lasts_until_the_oldest_code_is_an_hour_old(client, settings
     response = request_code(client)
     clock.shift(timedelta(minutes=40))
 
-    assert (response.status_code, response.json()["code"]) == (429, "too_many_codes")
+    assert get_error(response) == (429, "too_many_codes")
     assert response.headers["Retry-After"] == "2400"
     assert request_code(client).status_code == 200
 

@@ -1,4 +1,3 @@
-import json
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
@@ -6,9 +5,12 @@ import pytest
 from sqlalchemy import select
 
 from signal_caller.account.models import User
+from signal_caller.auth.codes import delete_codes_by_email
 from signal_caller.auth.models import SignInCode
 from signal_caller.auth.tokens import decode_user_id
 from test.auth.requests import EMAIL, build_wrong_code, request_code, verify_code
+from test.support.api import get_error, post_json
+from test.support.locks import wait_for_blocked_transaction
 from test.support.settings import JWT_SECRET
 
 
@@ -58,7 +60,7 @@ def test_requesting_a_code_stores_no_user_address_or_code(session, code):
 def test_wrong_code_gets_401(client, code):
     response = verify_code(client, build_wrong_code(code))
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_code")
+    assert get_error(response) == (401, "invalid_code")
 
 
 def test_code_is_valid_only_for_its_address(client, code):
@@ -105,6 +107,17 @@ def test_parallel_wrong_codes_get_five_comparisons(client, session, code):
     assert session.scalar(select(SignInCode.failed_attempt_count)) == 5
 
 
+def test_code_that_is_deleted_during_its_verification_gets_401(client, engine, session, code):
+    delete_codes_by_email(session, EMAIL, JWT_SECRET)
+
+    with ThreadPoolExecutor() as executor:
+        future = executor.submit(verify_code, client, code)
+        wait_for_blocked_transaction(engine)
+        session.commit()
+
+    assert future.result().status_code == 401
+
+
 @pytest.mark.parametrize(
     "email",
     [
@@ -124,11 +137,7 @@ def test_parallel_wrong_codes_get_five_comparisons(client, session, code):
     ids=ascii,
 )
 def test_invalid_address_gets_422_and_no_mail(client, sink, email):
-    response = client.post(
-        "/auth/code",
-        content=json.dumps({"email": email}),
-        headers={"Content-Type": "application/json"},
-    )
+    response = post_json(client, "/auth/code", {"email": email})
 
     assert response.status_code == 422
     assert sink.messages == []

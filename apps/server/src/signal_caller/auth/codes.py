@@ -74,10 +74,14 @@ def mark_code_used(session: Session, code_id: UUID) -> None:
     session.commit()
 
 
-def delete_code(session: Session, code_id: UUID) -> None:
-    """Delete a code, so that it counts against no limit, and commit."""
-    session.execute(delete(SignInCode).filter_by(id=code_id))
-    session.commit()
+def discard_undelivered_code(session: Session, code_id: UUID) -> None:
+    """Delete a code, so that it counts against no limit, and commit.
+
+    A code with a failed attempt is only voided. Otherwise a mail outage would allow unlimited
+    guesses, because a code is valid while its delivery is attempted.
+    """
+    session.execute(delete(SignInCode).filter_by(id=code_id, failed_attempt_count=0))
+    mark_code_used(session, code_id)
 
 
 def delete_codes_by_email(session: Session, email: str, secret: SecretStr) -> None:
@@ -104,7 +108,8 @@ def _acquire_lock(session: Session, key: str) -> None:
 
 
 def _get_newest_code(session: Session, email_hash: str) -> SignInCode | None:
-    statement = select(SignInCode).filter_by(email_hash=email_hash)
+    """Lock the row, because deletions do not take the address's advisory lock."""
+    statement = select(SignInCode).filter_by(email_hash=email_hash).with_for_update()
     return session.scalar(statement.order_by(SignInCode.created_at.desc()).limit(1))
 
 

@@ -10,7 +10,12 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, sessionmaker
 
 from signal_caller.account.models import User
-from signal_caller.auth.codes import delete_code, issue_code, mark_code_used, redeem_code
+from signal_caller.auth.codes import (
+    discard_undelivered_code,
+    issue_code,
+    mark_code_used,
+    redeem_code,
+)
 from signal_caller.auth.errors import MailUnavailableError
 from signal_caller.auth.mail import DeliveryStatus, build_code_message, retry_message, send_message
 from signal_caller.auth.tokens import issue_token
@@ -39,7 +44,9 @@ async def send_code(
         await _run_in_session(session_factory, lambda session: mark_code_used(session, issued.id))
         raise InvalidParameterError("email", "the mail server refused this recipient")
     elif status is DeliveryStatus.UNAVAILABLE:
-        await _run_in_session(session_factory, lambda session: delete_code(session, issued.id))
+        await _run_in_session(
+            session_factory, lambda session: discard_undelivered_code(session, issued.id)
+        )
         raise MailUnavailableError("The mail server is unavailable.")
 
 

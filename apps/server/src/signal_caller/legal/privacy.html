@@ -17,7 +17,7 @@
   </li>
   <li>
     <b>Recent sign-in attempts</b>, with the code, e-mail address and IP address scrambled, to stop
-    abuse. These are cleared daily.
+    abuse. These are cleared within two hours.
   </li>
   <li><b>Server logs</b>, which can hold your IP address and what your app requested.</li>
 </ul>
