@@ -1,11 +1,13 @@
 import os
 import subprocess
 from datetime import UTC, datetime
+from unittest.mock import patch
 
 import pytest
 from sqlalchemy import select
 from typer.testing import CliRunner
 
+from signal_caller import scheduler
 from signal_caller.cli import app
 from signal_caller.config import SchedulerSettings
 from signal_caller.dataset.models import Game
@@ -55,9 +57,20 @@ def test_import_job_imports_the_dataset_directory(build_scheduler, tmp_path, ses
     assert session.scalars(select(Game.id)).all() == [GAME_ID]
 
 
-def test_every_job_runs_and_bad_input_is_logged_without_a_traceback(build_scheduler, caplog):
-    for job in build_scheduler().get_jobs():
-        job.func()
+@pytest.mark.parametrize(
+    "function_name",
+    ["delete_expired_idempotency_keys", "delete_expired_codes", "delete_expired_items"],
+)
+def test_cleanup_function_is_scheduled_once(build_scheduler, function_name):
+    with patch.object(scheduler, function_name, wraps=getattr(scheduler, function_name)) as spy:
+        for job in build_scheduler().get_jobs():
+            job.func()
+
+    spy.assert_called_once()
+
+
+def test_import_job_logs_bad_input_without_a_traceback(build_scheduler, caplog):
+    build_scheduler().get_job("import_dataset").func()
 
     [record] = [item for item in caplog.records if item.levelname == "ERROR"]
     assert "missing file games" in record.message
@@ -80,6 +93,24 @@ def test_bad_setting_is_named(environment, overrides, expected_message):
 
     assert result.exit_code == 1
     assert expected_message in result.stderr
+
+
+def test_unusable_store_key_is_named_without_a_traceback(environment, tmp_path):
+    (tmp_path / "key.json").touch()
+    play_store_settings = {
+        "PLAY_STORE_PACKAGE_NAME": "com.example.signalcaller",
+        "PLAY_STORE_SERVICE_ACCOUNT_FILE": str(tmp_path / "key.json"),
+    }
+
+    result = subprocess.run(
+        [*COMMAND, "run-scheduler"],
+        env=os.environ | environment | play_store_settings,
+        capture_output=True,
+        text=True,
+    )
+
+    assert result.returncode == 1
+    assert result.stderr == "Error: PLAY_STORE_SERVICE_ACCOUNT_FILE must hold a JSON key\n"
 
 
 def test_scheduler_announces_its_schedule_and_exits_with_0_on_sigterm(environment):

@@ -11,12 +11,12 @@ from typing import Annotated
 
 import typer
 
-app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
-
-
-@app.callback()
-def describe_command() -> None:
-    """Operate the Signal Caller server. Settings come from the environment."""
+app = typer.Typer(
+    help="Operate the Signal Caller server. Settings come from the environment.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
 
 
 @app.command()
@@ -71,9 +71,14 @@ def run_scheduler() -> None:
 def delete_account(email: str) -> None:
     """Delete the account of EMAIL and all its data, after a confirmation."""
     from signal_caller.account.deletion import delete_user_by_email
+    from signal_caller.auth.schemas import normalize_email
     from signal_caller.cli_errors import exit_on_operator_error
     from signal_caller.config import ApiSettings
 
+    try:
+        email = normalize_email(email.strip())
+    except ValueError as error:
+        raise typer.BadParameter(str(error), param_hint="EMAIL") from error
     typer.confirm(f"Delete the account of {email}?", abort=True)
     with exit_on_operator_error():
         if not delete_user_by_email(ApiSettings(), email):

@@ -9,6 +9,7 @@ import typer
 from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
 
+from signal_caller.billing.errors import StoreKeyError
 from signal_caller.importer.errors import DatasetImportError
 
 
@@ -18,6 +19,8 @@ def exit_on_operator_error() -> Iterator[None]:
         yield
     except DatasetImportError as error:
         _exit_with_message(f"{error}\nThe dataset is unchanged.")
+    except StoreKeyError as error:
+        _exit_with_message(str(error))
     except ValidationError as error:
         _exit_with_message(_describe_invalid_settings(error))
     except DBAPIError as error:

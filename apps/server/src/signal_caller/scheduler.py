@@ -21,9 +21,8 @@ from signal_caller.importer.errors import DatasetImportError
 from signal_caller.importer.report import format_report
 from signal_caller.importer.service import import_dataset
 from signal_caller.saved.retention import delete_expired_items
+from signal_caller.usage.limits import EASTERN_TIME
 from signal_caller.usage.quota import delete_expired_idempotency_keys
-
-TIME_ZONE = "America/New_York"
 
 logger = logging.getLogger(__name__)
 
@@ -31,10 +30,12 @@ logger = logging.getLogger(__name__)
 def create_scheduler(settings: SchedulerSettings, engine: Engine) -> BlockingScheduler:
     # A job that is late, as after a suspended machine, runs once however late it is.
     job_defaults = {"coalesce": True, "misfire_grace_time": None}
-    scheduler = BlockingScheduler(timezone=TIME_ZONE, job_defaults=job_defaults)
+    scheduler = BlockingScheduler(timezone=EASTERN_TIME, job_defaults=job_defaults)
 
     def add_job(job_id: str, crontab: str, job: Callable[[], object]) -> None:
-        scheduler.add_job(job, CronTrigger.from_crontab(crontab, TIME_ZONE), id=job_id, name=job_id)
+        scheduler.add_job(
+            job, CronTrigger.from_crontab(crontab, EASTERN_TIME), id=job_id, name=job_id
+        )
 
     def add_session_job(job_id: str, crontab: str, job: Callable[[Session], object]) -> None:
         add_job(job_id, crontab, lambda: _run_with_session(engine, job))
@@ -66,7 +67,7 @@ def run_until_interrupted(settings: SchedulerSettings) -> None:
             "Importing %s on the schedule %r (%s). Last import: %s.",
             settings.dataset_directory,
             settings.import_schedule,
-            TIME_ZONE,
+            EASTERN_TIME,
             imported_at or "never",
         )
         scheduler.start()

@@ -85,7 +85,7 @@ class MockAppStore:
     def set_refunded(self):
         self.set_transaction(status=5, revocationDate=get_unix_milliseconds(timedelta(0)))
 
-    def forget_purchases(self):
+    def clear_purchases(self):
         self.transactions.clear()
 
     def handle_request(self, request):

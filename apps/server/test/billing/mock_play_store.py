@@ -78,7 +78,7 @@ class MockPlayStore:
     def set_refunded(self):
         self.set_purchase("EXPIRED", expires_in=timedelta(0), will_renew=False)
 
-    def forget_purchases(self):
+    def clear_purchases(self):
         self.purchases.clear()
 
     def get_requests(self, operation):

@@ -2,9 +2,6 @@ from datetime import UTC, datetime
 
 import httpx
 from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
-from fastapi.testclient import TestClient
-
-from test.support.users import build_auth_headers
 
 START_TIME = datetime(2026, 10, 1, 12, tzinfo=UTC)
 OUTAGE = httpx.ConnectTimeout("timed out")
@@ -12,10 +9,6 @@ OUTAGE = httpx.ConnectTimeout("timed out")
 
 def encode_pem(private_key):
     return private_key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()).decode()
-
-
-def create_client(app, user):
-    return TestClient(app, headers=build_auth_headers(user))
 
 
 def post_receipt(client, store, receipt=None):
@@ -32,7 +25,3 @@ def buy_subscription(client, store, **options):
 
 def get_account(client):
     return client.get("/account").json()
-
-
-def get_error(response):
-    return response.status_code, response.json().get("code")

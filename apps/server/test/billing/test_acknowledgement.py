@@ -1,7 +1,8 @@
 from datetime import timedelta
 
 from test.billing.mock_play_store import build_google_error
-from test.billing.support import get_account, get_error, post_receipt
+from test.billing.support import get_account, post_receipt
+from test.support.api import get_error
 
 
 def test_new_purchase_is_acknowledged_once(free_client, play_store):

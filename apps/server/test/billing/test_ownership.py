@@ -3,13 +3,8 @@ from datetime import timedelta
 
 import pytest
 
-from test.billing.support import (
-    buy_subscription,
-    create_client,
-    get_account,
-    get_error,
-    post_receipt,
-)
+from test.billing.support import buy_subscription, get_account, post_receipt
+from test.support.api import create_client, get_error
 from test.support.users import create_user
 
 

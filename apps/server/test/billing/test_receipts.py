@@ -5,15 +5,8 @@ import httpx
 import pytest
 
 from test.billing.mock_play_store import build_google_error
-from test.billing.support import (
-    OUTAGE,
-    START_TIME,
-    buy_subscription,
-    create_client,
-    get_account,
-    get_error,
-    post_receipt,
-)
+from test.billing.support import OUTAGE, START_TIME, buy_subscription, get_account, post_receipt
+from test.support.api import create_client, get_error
 from test.support.users import create_user
 
 

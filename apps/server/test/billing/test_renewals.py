@@ -6,14 +6,8 @@ from sqlalchemy import select
 from signal_caller.billing.models import Subscription
 from signal_caller.billing.subscriptions import save_subscription
 from signal_caller.billing.verifier import StoreSubscription
-from test.billing.support import (
-    OUTAGE,
-    START_TIME,
-    buy_subscription,
-    create_client,
-    get_account,
-    post_receipt,
-)
+from test.billing.support import OUTAGE, START_TIME, buy_subscription, get_account, post_receipt
+from test.support.api import create_client
 from test.support.users import create_user
 
 BILLING_PERIOD = timedelta(days=30)
@@ -167,7 +161,7 @@ def test_receipt_that_the_store_stops_recognizing_lasts_its_paid_period(
     free_client, store, clock, run_billing_jobs, elapsed_days, expected_plan
 ):
     buy_subscription(free_client, store)
-    store.forget_purchases()
+    store.clear_purchases()
     clock.shift(timedelta(days=elapsed_days))
 
     run_billing_jobs()
@@ -188,7 +182,20 @@ def test_new_original_transaction_id_replaces_the_checked_one(
     assert dict(statuses) == {app_store.receipt: "replaced", "42": "active"}
 
 
-def test_job_leaves_a_failing_store_and_checks_the_other(
+def test_earlier_apple_subscription_can_become_the_current_one_again(
+    free_client, app_store, clock, check_plan
+):
+    buy_subscription(free_client, app_store)
+    clock.shift(BILLING_PERIOD)
+    app_store.set_transaction(original_transaction_id="42")
+    check_plan()
+    clock.shift(BILLING_PERIOD)
+    app_store.set_transaction("42", original_transaction_id=app_store.receipt)
+
+    assert check_plan().plan_renews_at == START_TIME + 3 * BILLING_PERIOD
+
+
+def test_job_skips_a_failing_store_and_checks_the_other(
     app, session, free_client, app_store, play_store, clock, run_billing_jobs
 ):
     for transaction_id in map(str, range(100, 112)):

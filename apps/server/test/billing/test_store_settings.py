@@ -9,10 +9,12 @@ from pydantic import ValidationError
 
 from dev.fake_verifier import FakeVerifier
 from signal_caller.billing import store_verifiers
+from signal_caller.billing.errors import StoreKeyError
 from signal_caller.billing.store_verifiers import create_store_verifiers
 from signal_caller.config import StoreSettings
 from test.billing.mock_play_store import SERVICE_ACCOUNT_KEY
-from test.billing.support import create_client, encode_pem, get_account, get_error, post_receipt
+from test.billing.support import encode_pem, get_account, post_receipt
+from test.support.api import create_client, get_error
 from test.support.settings import JWT_SECRET
 
 
@@ -86,5 +88,5 @@ def test_unusable_key_file_is_refused_at_start_up(monkeypatch, tmp_path, transpo
     (tmp_path / "key").write_text(content)
     monkeypatch.setenv(name, str(tmp_path / "key"))
 
-    with pytest.raises(ValueError, match=name):
+    with pytest.raises(StoreKeyError, match=name):
         create_store_verifiers(StoreSettings(database_url="postgresql:///unused"), transport)

@@ -22,13 +22,13 @@ def delete_user(session: Session, user: User, secret: SecretStr) -> list[str]:
 
 
 def delete_user_by_email(settings: ApiSettings, email: str) -> bool:
-    """Serve a request sent to support. Returns whether `email` had an account.
+    """Serve a request sent to support. Returns whether the normalized `email` had an account.
 
     The scheduler sends the queued cancellations.
     """
     engine = create_database_engine(settings.database_url)
     with Session(engine) as session:
-        user = session.scalar(select(User).filter_by(auth_subject=email.strip().lower()))
+        user = session.scalar(select(User).filter_by(auth_subject=email))
         if user:
             delete_user(session, user, settings.jwt_secret)
     engine.dispose()

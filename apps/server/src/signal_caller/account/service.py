@@ -16,5 +16,5 @@ def load_account(session: Session, user: User) -> Account:
         will_renew=current is not None and current.will_renew,
         store=current.store if current else None,
         has_payment_issue=current is not None and current.status in ("grace_period", "on_hold"),
-        renewing_stores=sorted({each.store for each in subscriptions if each.will_renew}),
+        renewing_stores=sorted({item.store for item in subscriptions if item.will_renew}),
     )

@@ -94,7 +94,7 @@ class AppleVerifier:
         ]
         if not subscriptions:
             raise InvalidReceiptError("receipt: the purchase is for another app or product")
-        return max(subscriptions, key=lambda each: (each.grants_elite, each.expires_at))
+        return max(subscriptions, key=lambda item: (item.grants_elite, item.expires_at))
 
     def acknowledge_purchase(self, receipt: str) -> None:
         """Apple needs no acknowledgement from the server: the app finishes the transaction."""

@@ -19,7 +19,7 @@ def queue_cancellations(session: Session, user_id: UUID) -> list[str]:
     """Return the queued purchase tokens. Call it in the transaction that deletes the user."""
     subscriptions = load_open_subscriptions(session, user_id)
     # `will_renew` is ignored, because the user may have turned renewal on since the last check.
-    purchase_tokens = [each.receipt for each in subscriptions if each.store == "google"]
+    purchase_tokens = [item.receipt for item in subscriptions if item.store == "google"]
     for purchase_token in purchase_tokens:
         session.merge(PendingCancellation(purchase_token=purchase_token))
     return purchase_tokens

@@ -1,6 +1,10 @@
 from signal_caller.errors import ApiError, ErrorCode
 
 
+class StoreKeyError(Exception):
+    """A store's key file is unusable. Raised at start-up, never during a request."""
+
+
 class InvalidReceiptError(ApiError):
     """The store does not know the receipt, or it is for another app or product."""
 

@@ -58,7 +58,7 @@ class GoogleVerifier:
             response = self._send_request("GET", f"subscriptionsv2/{_build_token_path(receipt)}")
             if response.status_code in (400, 404):
                 raise InvalidReceiptError("receipt: Google does not know this purchase token")
-            # Google forgets a subscription 60 days after it expires.
+            # Google stops serving a subscription 60 days after it expires.
             if response.status_code == 410:
                 return StoreSubscription(receipt=receipt, status="ended")
             purchase = SubscriptionPurchase.model_validate_json(response.raise_for_status().content)

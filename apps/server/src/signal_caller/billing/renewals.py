@@ -25,7 +25,7 @@ from signal_caller.billing.verifier import (
 
 logger = logging.getLogger(__name__)
 
-# After this many failures in a row, the job leaves the store until its next run.
+# After this many consecutive failures, the job skips the store until its next run.
 MAX_CONSECUTIVE_FAILURES = 10
 
 

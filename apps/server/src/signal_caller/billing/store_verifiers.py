@@ -7,6 +7,7 @@ import jwt
 from pydantic import BaseModel, ValidationError
 
 from signal_caller.billing.apple import AppleVerifier
+from signal_caller.billing.errors import StoreKeyError
 from signal_caller.billing.google import GoogleVerifier
 from signal_caller.billing.google_auth import GoogleTokenSource
 from signal_caller.billing.verifier import ReceiptVerifier, ReceiptVerifiers, Store
@@ -40,7 +41,7 @@ def _create_apple_verifier(client: httpx.Client, settings: AppStoreSettings) -> 
     try:
         private_key = jwt.Key.load(settings.private_key_file.read_bytes(), "ES256")
     except jwt.InvalidKeyError as error:
-        raise ValueError("APP_STORE_PRIVATE_KEY_FILE must hold a P-256 key in PEM") from error
+        raise StoreKeyError("APP_STORE_PRIVATE_KEY_FILE must hold a P-256 key in PEM") from error
     return AppleVerifier(
         client, settings.bundle_id, settings.issuer_id, settings.key_id, private_key
     )
@@ -51,6 +52,6 @@ def _create_google_verifier(client: httpx.Client, settings: PlayStoreSettings) -
         key_file = ServiceAccountKey.model_validate_json(settings.service_account_file.read_bytes())
         private_key = jwt.Key.load(key_file.private_key, "RS256")
     except (ValidationError, jwt.InvalidKeyError) as error:
-        raise ValueError("PLAY_STORE_SERVICE_ACCOUNT_FILE must hold a JSON key") from error
+        raise StoreKeyError("PLAY_STORE_SERVICE_ACCOUNT_FILE must hold a JSON key") from error
     token_source = GoogleTokenSource(client, key_file.client_email, private_key)
     return GoogleVerifier(client, settings.package_name, token_source)

@@ -34,7 +34,7 @@ def save_subscription(
     subscription = session.get(Subscription, (store, state.receipt))
     if subscription is None:
         subscription = Subscription(store=store, receipt=state.receipt, user_id=owner_id)
-    elif subscription.status == "replaced" or subscription.fetched_at > fetched_at:
+    elif _is_permanently_replaced(subscription) or subscription.fetched_at > fetched_at:
         return subscription
 
     previous_owner_id = subscription.user_id
@@ -51,6 +51,11 @@ def save_subscription(
     for user_id in {owner_id, previous_owner_id}:
         update_plan(session, user_id)
     return subscription
+
+
+def _is_permanently_replaced(subscription: Subscription) -> bool:
+    """Google can report a replaced token as active. An Apple id can really become current again."""
+    return subscription.status == "replaced" and subscription.store == "google"
 
 
 def _mark_as_replaced(session: Session, store: Store, receipt: str) -> None:

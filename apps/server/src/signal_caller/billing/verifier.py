@@ -34,7 +34,7 @@ class StoreSubscription:
     # The user id that the app attached to the purchase.
     purchaser_id: UUID | None = None
     needs_acknowledgement: bool = False
-    # An earlier subscription that this one supersedes, and that must never grant Elite again.
+    # An earlier subscription that this one supersedes, and that no longer grants Elite.
     replaced_receipt: str | None = field(default=None, repr=False)
 
     @property
