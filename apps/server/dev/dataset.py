@@ -32,7 +32,7 @@ def import_dev_dataset(engine: Engine) -> None:
 def _has_real_data(engine: Engine) -> bool:
     with Session(engine) as session:
         player_ids = set(session.scalars(select(Player.id)))
-    return bool(player_ids) and player_ids.isdisjoint(player.id for player in PLAYERS)
+    return not player_ids.issubset(player.id for player in PLAYERS)
 
 
 def _import_directory(engine: Engine, directory: Path, *, allow_removal: bool) -> None:

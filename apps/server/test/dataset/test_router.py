@@ -91,6 +91,14 @@ def test_player_levels_name_his_quarterbacks(session, free_client, games):
     ]
 
 
+def test_player_levels_omit_a_quarterback_who_is_newer_than_the_snapshot(
+    session, free_client, games
+):
+    create_game_log(session, "player", create_game(session, 9, quarterback_id="rookie"))
+
+    assert free_client.get("/players/player/levels/quarterback").json() == []
+
+
 def test_default_seasons_are_the_players_last_three(session, free_client):
     create_player(session, "player", "Alex Rivers", first_season=2016, last_season=2022)
     publish_dataset(session)

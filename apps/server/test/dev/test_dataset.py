@@ -2,17 +2,27 @@ import pytest
 from sqlalchemy import select
 
 from dev.dataset import import_dev_dataset
+from dev.sample_dataset.league import PLAYERS
 from signal_caller.dataset.models import Player
 from test.support.dataset import create_player
 
 
-def test_sample_does_not_replace_real_data(engine, session, monkeypatch):
-    monkeypatch.delenv("DATASET_DIRECTORY", raising=False)
+def test_sample_does_not_replace_real_data(engine, session):
     create_player(session, "real-player")
 
     import_dev_dataset(engine)
 
     assert session.scalars(select(Player.id)).all() == ["real-player"]
+
+
+def test_sample_does_not_replace_real_data_that_was_imported_over_it(engine, session):
+    player_ids = {"real-player", PLAYERS[0].id}
+    for player_id in player_ids:
+        create_player(session, player_id)
+
+    import_dev_dataset(engine)
+
+    assert set(session.scalars(select(Player.id))) == player_ids
 
 
 def test_directory_without_data_exits_and_names_the_setting(engine, monkeypatch, tmp_path):

@@ -26,4 +26,6 @@ def load_player_levels(
     return [
         PlayerLevel(value=value, label=levels[value].label, game_count=game_count)
         for value, game_count in Counter(row[field.id] for row in rows).most_common()
+        # An import can commit a new quarterback between the snapshot and this query.
+        if value in levels
     ]
