@@ -40,7 +40,7 @@ function ResultBar({ backgroundColor, title, action }: ResultBarProps) {
       {isFocused && <StatusBar style="light" />}
       <XStack minHeight="$row" alignItems="center" gap="$xs" paddingHorizontal={6}>
         <IconButton icon={ChevronLeftIcon} tone="onTeam" label="Back" onPress={goBack} />
-        <YStack flex={1}>
+        <YStack flex={1} paddingRight={action ? 0 : "$md"}>
           {title ? (
             <FadeIn>
               <Text variant={isCompact ? "bodyStrong" : "header"} tone="onTeam" numberOfLines={2}>

@@ -37,9 +37,14 @@ function Cell({ column, ...props }: TextProps & { column: keyof typeof COLUMN_WI
 function Row({ header, children }: { header: ReactNode; children: ReactNode }) {
   const isCompact = useIsCompact();
   return (
-    <XStack role="row" flexWrap="wrap" alignItems="center" paddingVertical="$sm">
+    <XStack
+      role="row"
+      flexWrap={isCompact ? "wrap" : "nowrap"}
+      alignItems="center"
+      paddingVertical="$sm"
+    >
       <YStack width={isCompact ? "100%" : "36%"}>{header}</YStack>
-      <XStack flexGrow={1} flexBasis="60%" alignItems="center">
+      <XStack width={isCompact ? "100%" : "64%"} alignItems="center">
         {children}
       </XStack>
     </XStack>

@@ -4,12 +4,12 @@ import { FadeIn, Notice } from "@signal-caller/ui";
 import { formatEyebrow, formatSeasonType } from "../../../lib/scenario/result-wording";
 import { DataFreshness } from "../../results/data-freshness";
 import { ResultLayout, type ResultViewProps } from "../../results/result-layout";
-import { SampleCard } from "../../results/sample-card";
 import { DifferenceCard } from "./difference-card";
 import { DistributionCard } from "./distribution-card";
 import { GamesCard } from "./games-card";
 import { HelpButton } from "./help-button";
 import { RelatedStatsCard } from "./related-stats-card";
+import { SampleCard } from "./sample-card";
 import { ShareButton } from "./share-button";
 import { SideCards } from "./side-cards";
 
