@@ -1,6 +1,12 @@
 import { FORMAT_VERSION, type SavedItem } from "@signal-caller/api-client/saved";
 import type { SavedSummary, ViewState } from "@signal-caller/api-client/schema";
-import { BookmarkIcon, EmptyState, RefreshCwIcon, Skeleton, YStack } from "@signal-caller/ui";
+import {
+  BookmarkIcon,
+  EmptyState,
+  RefreshCwIcon,
+  Skeleton,
+  SkeletonGroup,
+} from "@signal-caller/ui";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { memo, type ReactNode, useEffect, useState } from "react";
@@ -41,11 +47,11 @@ interface FallbackScreenProps {
 
 function FallbackScreen({ title, query, children }: FallbackScreenProps) {
   const skeleton = (
-    <YStack accessible role="progressbar" aria-label="Loading" gap="$md">
+    <SkeletonGroup aria-label="Loading" gap="$md">
       <Skeleton height={120} />
       <Skeleton height={150} />
       <Skeleton height={220} />
-    </YStack>
+    </SkeletonGroup>
   );
   return (
     <AppScreen title={title} navigation="back">
