@@ -39,9 +39,15 @@ def prepare_database(database_url: str) -> None:
 
 
 def drop_database(database_url: str) -> None:
-    name = sql.Identifier(str(make_url(database_url).database))
+    name = str(make_url(database_url).database)
     with _connect_to_server(database_url) as connection:
-        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+        # Unless the role is a superuser, `WITH (FORCE)` fails while autovacuum is connected.
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = %s AND backend_type = 'client backend'",
+            [name],
+        )
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(name)))
 
 
 @contextmanager
