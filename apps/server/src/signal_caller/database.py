@@ -28,7 +28,11 @@ def create_database_engine(database_url: str) -> Engine:
         pool_pre_ping=True,
         # Both timeouts end well before the app's 30 seconds, so that it receives the 503.
         pool_timeout=10,
-        connect_args={"connect_timeout": 5},
+        connect_args={
+            "connect_timeout": 5,
+            # Prepared statements get generic plans, which misjudge the season range.
+            "prepare_threshold": None,
+        },
         # Parameters hold e-mail addresses and receipts, which must stay out of logged errors.
         hide_parameters=True,
     )

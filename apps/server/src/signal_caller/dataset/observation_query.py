@@ -78,7 +78,7 @@ class ObservationQuery:
 
     @property
     def all_stats(self) -> list[Stat]:
-        return list(dict.fromkeys([*self.stats, *self.extra_stats]))
+        return list(dict.fromkeys([*self.extra_stats, *self.stats]))
 
     @property
     def play_filters(self) -> list[Condition]:
@@ -120,7 +120,8 @@ def _select_games(query: ObservationQuery) -> Select[Any]:
     game_filters = [item for item in query.filters if item.field.granularity == "game"]
     game_fields = [item for item in query.fields if item.granularity == "game"]
     required_fields = [
-        *(FIELDS[stat.id] for stat in query.stats),
+        # A stat that exists for each play is never null.
+        *(FIELDS[stat.id] for stat in query.stats if stat.granularity == "game"),
         *game_fields,
         *(item.field for item in game_filters),
     ]
@@ -145,7 +146,8 @@ def _select_games(query: ObservationQuery) -> Select[Any]:
     if query.teammate_id is not None:
         statement = statement.join(TeammateGameLog, TeammateGameLog.game_id == Game.id).where(
             TeammateGameLog.player_id == query.teammate_id,
-            TeammateGameLog.team == PlayerGameLog.team,
+            # With `=`, PostgreSQL reads each game's whole roster instead of the teammate's rows.
+            TeammateGameLog.team.is_not_distinct_from(PlayerGameLog.team),
         )
     if query.player_id is not None:
         return statement.where(PlayerGameLog.player_id == query.player_id)

@@ -29,15 +29,20 @@ class ScenarioQuestion:
         return has_play_filter or self.sides.is_play_level
 
     @property
-    def related_stats(self) -> list[Stat]:
-        """The position's other main stats that exist at the question's level, in catalog order."""
+    def position_stats(self) -> list[Stat]:
+        """The position's stats that exist at the question's level, in catalog order."""
         return [
             stat
             for stat in STATS.values()
-            if stat.id in MAIN_STAT_IDS[self.player.position]
-            and stat != self.stat
+            if self.player.position in stat.positions
             and (stat.granularity == "play" or not self.is_play_level)
         ]
+
+    @property
+    def related_stats(self) -> list[Stat]:
+        """The position's main stats other than `stat`."""
+        main_ids = MAIN_STAT_IDS[self.player.position]
+        return [stat for stat in self.position_stats if stat.id in main_ids and stat != self.stat]
 
 
 def resolve_question(spec: ScenarioSpec, plan: Plan, snapshot: DatasetSnapshot) -> ScenarioQuestion:

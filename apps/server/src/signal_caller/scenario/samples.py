@@ -29,6 +29,7 @@ def load_samples(session: Session, question: ScenarioQuestion) -> ScenarioSample
     observations = load_observations(session, query)
     sides = question.sides
     labels = {"A": sides.side_a.label, "B": sides.side_b.label}
+    result_stats = [question.stat, *question.related_stats]
 
     rows_by_side: dict[str, list[Observation]] = {"A": [], "B": []}
     exclusion_reasons = []
@@ -43,7 +44,7 @@ def load_samples(session: Session, question: ScenarioQuestion) -> ScenarioSample
             exclusion_reasons.append(reason)
         else:
             scale = PLAYS_PER_RATE / row["play_count"]
-            rates = {stat.id: row[stat.id] * scale for stat in query.all_stats}
+            rates = {stat.id: row[stat.id] * scale for stat in result_stats}
             rows_by_side[side].append(row | rates)
 
     exclusions = observations.exclusions + count_exclusions(exclusion_reasons)
@@ -60,7 +61,8 @@ def _build_query(question: ScenarioQuestion) -> ObservationQuery:
         include_playoffs=spec.include_playoffs,
         filters=question.filters,
         stats=[question.stat],
-        extra_stats=question.related_stats,
+        # More than the result needs, so that one compiled statement serves every target stat.
+        extra_stats=question.position_stats,
         extra_columns=game_columns,
     )
     if sides.is_play_level:

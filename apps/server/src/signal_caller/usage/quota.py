@@ -9,16 +9,19 @@ from datetime import date
 from hashlib import sha256
 
 from pydantic import BaseModel
-from sqlalchemy import delete, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from signal_caller.account.models import User
 from signal_caller.errors import ApiError, ErrorCode
 from signal_caller.usage.limits import DAILY_LIMITS, RunKind, get_usage_day
-from signal_caller.usage.models import CountedRun, DailyUsage
-
-COUNTER_COLUMNS = {"analyze": DailyUsage.analyze_runs, "scenario": DailyUsage.scenario_runs}
+from signal_caller.usage.models import CountedRun
+from signal_caller.usage.statements import (
+    INCREMENT_RUN_COUNT,
+    INSERT_COUNTED_RUN,
+    SELECT_REQUEST_HASH,
+    SELECT_RUN_COUNT,
+)
 
 
 @dataclass(frozen=True)
@@ -52,8 +55,8 @@ class IdempotencyKeyReusedError(ApiError):
 
 
 def get_run_count(session: Session, user: User, kind: RunKind, day: date) -> int:
-    statement = select(COUNTER_COLUMNS[kind]).filter_by(user_id=user.id, day=day)
-    return session.scalar(statement) or 0
+    parameters = {"user_id": user.id, "day": day}
+    return session.connection().scalar(SELECT_RUN_COUNT[kind], parameters) or 0
 
 
 def check_quota(session: Session, run: RunRequest) -> None:
@@ -83,39 +86,23 @@ def delete_expired_idempotency_keys(session: Session) -> None:
 def _is_retry(session: Session, run: RunRequest) -> bool:
     if run.idempotency_key is None:
         return False
-    counted_run = session.get(CountedRun, (run.user.id, run.day, run.idempotency_key))
-    if counted_run is not None and counted_run.request_hash != run.request_hash:
+    request_hash = session.connection().scalar(SELECT_REQUEST_HASH, _build_key_parameters(run))
+    if request_hash is not None and request_hash != run.request_hash:
         raise IdempotencyKeyReusedError("Idempotency-Key was already used with another body.")
-    return counted_run is not None
+    return request_hash is not None
 
 
 def _insert_idempotency_key(session: Session, run: RunRequest) -> bool:
     """Return whether the key is new. A parallel insert of the same key blocks until it ends."""
-    statement = (
-        insert(CountedRun)
-        .values(
-            user_id=run.user.id,
-            day=run.day,
-            idempotency_key=run.idempotency_key,
-            request_hash=run.request_hash,
-        )
-        .on_conflict_do_nothing()
-        .returning(CountedRun.day)
-    )
-    return session.scalar(statement) is not None
+    parameters = _build_key_parameters(run) | {"request_hash": run.request_hash}
+    return session.connection().scalar(INSERT_COUNTED_RUN, parameters) is not None
 
 
 def _increment_counter(session: Session, run: RunRequest) -> bool:
     """Return whether the counter was below the limit."""
-    counter = COUNTER_COLUMNS[run.kind]
-    statement = (
-        insert(DailyUsage)
-        .values({"user_id": run.user.id, "day": run.day, counter.key: 1})
-        .on_conflict_do_update(
-            index_elements=["user_id", "day"],
-            set_={counter.key: counter + 1},
-            where=counter < run.limit,
-        )
-        .returning(counter)
-    )
-    return session.scalar(statement) is not None
+    parameters = {"user_id": run.user.id, "day": run.day, "limit": run.limit}
+    return session.connection().scalar(INCREMENT_RUN_COUNT[run.kind], parameters) is not None
+
+
+def _build_key_parameters(run: RunRequest) -> dict[str, object]:
+    return {"user_id": run.user.id, "day": run.day, "idempotency_key": run.idempotency_key}
