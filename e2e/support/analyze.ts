@@ -4,7 +4,7 @@ import type { Usage } from "@signal-caller/api-client/schema";
 import { getDialog, pickPlayer } from "./scenario-builder";
 
 /** A receiver of the sample dataset who has six overtime games. */
-export const RECEIVER_NAME = "Amari Lockridge";
+const RECEIVER_NAME = "Amari Lockridge";
 
 export function getRunAnalysisButton(page: Page): Locator {
   return page.getByRole("button", { name: "Run Analysis" });

@@ -13,7 +13,7 @@ import { useDebouncedCallback } from "use-debounce";
 
 const SCROLL_DEBOUNCE_MS = 200;
 
-export interface ResultViewState {
+interface ResultViewState {
   /** The id of the expanded section, or "" for none. */
   section: string;
   scrollY: number;
