@@ -43,7 +43,9 @@ def test_search_finds_a_name_as_people_type_it(search_text, expected_name):
     assert search_names(search_text) == [expected_name]
 
 
-@pytest.mark.parametrize("search_text", ["mahones", "mahoems", "mahmes", "patrick mahommes"])
+@pytest.mark.parametrize(
+    "search_text", ["nahomes", "maohmes", "mahmoes", "mahones", "mahmes", "patrick mahommes"]
+)
 def test_search_accepts_one_typo(search_text):
     assert search_names(search_text) == ["Patrick Mahomes"]
 

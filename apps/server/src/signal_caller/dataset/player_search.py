@@ -37,7 +37,7 @@ def search_players(snapshot: DatasetSnapshot, search_text: str) -> list[PlayerSu
     if not matches and len(words) > 1 and words[-1] in SUFFIX_WORDS:
         return search_players(snapshot, " ".join(words[:-1]))
     if not matches and len(key) >= MIN_TYPO_LENGTH:
-        matches = [entry for entry in entries if _matches_with_typo(entry, key)]
+        matches = _find_typo_matches(entries, key)
     return [entry.player for entry in matches[:MAX_RESULT_COUNT]]
 
 
@@ -61,10 +61,18 @@ def _matches_prefix(entry: SearchEntry, key: str, words: Sequence[str]) -> bool:
     )
 
 
-def _matches_with_typo(entry: SearchEntry, key: str) -> bool:
+def _find_typo_matches(entries: list[SearchEntry], key: str) -> list[SearchEntry]:
+    # One typo leaves the text on one side of the middle character intact, which is cheap to check.
+    middle_index = len(key) // 2
+    head, tail = key[:middle_index], key[middle_index + 1 :]
     prefix_lengths = (len(key) - 1, len(key), len(key) + 1)
-    return any(
-        OSA.distance(key, name[:length], score_cutoff=1) <= 1
-        for name in entry.rotations
-        for length in prefix_lengths
-    )
+    return [
+        entry
+        for entry in entries
+        if any(
+            OSA.distance(key, name[:length], score_cutoff=1) <= 1
+            for name in entry.rotations
+            if name.startswith(head) or tail in name
+            for length in prefix_lengths
+        )
+    ]
