@@ -1,4 +1,4 @@
-"""Runs the production API under uvicorn on loopback, for tests and benchmarks."""
+"""Runs the API in a process of its own on loopback, for tests and benchmarks."""
 
 import os
 import socket
@@ -6,7 +6,7 @@ import subprocess
 import sys
 import time
 from collections.abc import Callable, Iterator
-from contextlib import contextmanager
+from contextlib import AbstractContextManager, contextmanager
 from dataclasses import dataclass
 
 import httpx
@@ -20,15 +20,20 @@ class ApiProcess:
     pid: int
 
 
-@contextmanager
 def run_api_process(
     database_url: str, jwt_secret: str, worker_count: int = 1
-) -> Iterator[ApiProcess]:
-    port = find_free_port()
+) -> AbstractContextManager[ApiProcess]:
     command = [sys.executable, "-m", "uvicorn", "signal_caller.main:app", "--log-level=warning"]
-    environment = os.environ | build_api_environment(database_url, jwt_secret)
+    environment = build_api_environment(database_url, jwt_secret)
+    return run_server_process([*command, f"--workers={worker_count}"], environment)
+
+
+@contextmanager
+def run_server_process(command: list[str], environment: dict[str, str]) -> Iterator[ApiProcess]:
+    """Run `command` with a free `--port`, and yield when the server answers."""
+    port = find_free_port()
     process = subprocess.Popen(
-        [*command, f"--port={port}", f"--workers={worker_count}"], env=environment
+        [*command, f"--port={port}"], env=os.environ | environment, stdout=subprocess.DEVNULL
     )
     url = f"http://127.0.0.1:{port}"
     try:
