@@ -19,7 +19,6 @@ GAMES_SQL = """
     WHERE logs.active AND NOT games.is_playoff AND players.position = 'WR'
     ORDER BY logs.player_id, games.game_date
 """
-PLAYS_SQL = "SELECT * FROM play_logs JOIN team_plays USING (game_id, team, play_id)"
 
 
 @pytest.fixture
@@ -34,7 +33,7 @@ def games(receiver_games):
 
 @pytest.fixture
 def quarters(engine, games):
-    plays = pd.read_sql(PLAYS_SQL, engine)
+    plays = pd.read_sql_table("play_logs", engine)
     totals = plays[plays.player_id == RECEIVER_ID].groupby(["game_id", "quarter"]).fp_ppr.sum()
     index = [
         (game.game_id, quarter)

@@ -92,5 +92,6 @@ def create_team_play(session, game, play_id, **columns):
 
 
 def create_play_log(session, player_id, play, **stats):
-    keys = {"game_id": play.game_id, "team": play.team, "play_id": play.play_id}
-    return insert_rows(session, PlayLog(player_id=player_id, **keys, **stats))
+    names = ["game_id", "team", "play_id", "quarter", "down", "yards_to_go", "score_margin"]
+    play_columns = {name: getattr(play, name) for name in names}
+    return insert_rows(session, PlayLog(player_id=player_id, **play_columns, **stats))

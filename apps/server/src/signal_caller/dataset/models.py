@@ -155,7 +155,17 @@ class PlayerGameLog(PlayStatColumns, Base):
     target_share: Mapped[float | None]
 
 
-class TeamPlay(Base):
+class PlaySituationColumns:
+    """The situation before the snap, from the point of view of the row's team."""
+
+    quarter: Mapped[SmallInt]
+    down: Mapped[SmallInt | None]
+    yards_to_go: Mapped[SmallInt | None]
+    # Negative when the team trails.
+    score_margin: Mapped[SmallInt]
+
+
+class TeamPlay(PlaySituationColumns, Base):
     """A team's offensive play, or another play on which one of its players recorded a stat."""
 
     __tablename__ = "team_plays"
@@ -165,15 +175,10 @@ class TeamPlay(Base):
     play_id: Mapped[int] = mapped_column(primary_key=True)
     # A pass, run, kneel or spike that has a down.
     is_offensive: Mapped[bool]
-    quarter: Mapped[SmallInt]
-    down: Mapped[SmallInt | None]
-    yards_to_go: Mapped[SmallInt | None]
-    # The team's lead before the snap; negative when it trails.
-    score_margin: Mapped[SmallInt]
 
 
-class PlayLog(PlayStatColumns, Base):
-    """A player's stats on one team play."""
+class PlayLog(PlaySituationColumns, PlayStatColumns, Base):
+    """A player's stats on one team play. Repeating its situation saves a join for each play."""
 
     __tablename__ = "play_logs"
 

@@ -233,8 +233,6 @@ def _aggregate_player_plays(query: ObservationQuery, games: CTE) -> Subquery:
             PlayLog,
             and_(PlayLog.player_id == games.c.player_id, PlayLog.game_id == games.c.game_id),
         )
-        .join(TeamPlay, TeamPlay.game_id == PlayLog.game_id)
-        .where(TeamPlay.team == PlayLog.team, TeamPlay.play_id == PlayLog.play_id)
         .group_by(games.c.player_id, games.c.game_id)
     )
     return _filter_and_group_plays(query, statement).subquery("player_totals")

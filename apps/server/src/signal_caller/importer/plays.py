@@ -9,6 +9,7 @@ from signal_caller.importer.season_sources import PLAYER_GAME_KEY
 from signal_caller.importer.sources.play_by_play import OFFENSIVE_PLAY_TYPES
 
 PLAY_KEY = ["game_id", "play_id"]
+TEAM_PLAY_KEY = [*PLAY_KEY, "team"]
 
 
 def build_play_logs(plays: pd.DataFrame, game_logs: pd.DataFrame) -> pd.DataFrame:
@@ -22,7 +23,7 @@ def build_team_plays(plays: pd.DataFrame, play_logs: pd.DataFrame) -> pd.DataFra
     situations = plays[[*PLAY_KEY, "posteam", "qtr", "down", "ydstogo", "score_differential"]]
     is_offensive = plays["play_type"].isin(OFFENSIVE_PLAY_TYPES) & plays["down"].notna()
     offensive_keys = situations[PLAY_KEY].assign(team=plays["posteam"])[is_offensive]
-    keys = pd.concat([offensive_keys, play_logs[[*PLAY_KEY, "team"]]]).drop_duplicates()
+    keys = pd.concat([offensive_keys, play_logs[TEAM_PLAY_KEY]]).drop_duplicates()
     rows = keys.merge(situations.assign(is_offensive=is_offensive), on=PLAY_KEY)
 
     # The source describes a punt from the punting team's side, and a returner is on the other.

@@ -21,7 +21,7 @@ from signal_caller.importer.game_logs import (
     select_covered_players,
 )
 from signal_caller.importer.games import TEAM_GAME_KEY, build_games, build_team_games
-from signal_caller.importer.plays import build_play_logs, build_team_plays
+from signal_caller.importer.plays import TEAM_PLAY_KEY, build_play_logs, build_team_plays
 from signal_caller.importer.season_sources import read_season_sources
 
 
@@ -62,6 +62,7 @@ def build_season_rows(season_input: SeasonInput) -> SeasonRows:
     covered_players = select_covered_players(season_input.players, sources.rosters)
     game_logs = build_game_logs(sources, team_games, covered_players)
     play_logs = build_play_logs(plays, game_logs)
+    team_plays = build_team_plays(plays, play_logs)
     season_players = game_logs.drop_duplicates("player_id").assign(season=season_input.files.season)
     last_week_game_ids = schedule["game_id"][schedule["week"] == games["week"].max()]
     return SeasonRows(
@@ -70,8 +71,8 @@ def build_season_rows(season_input: SeasonInput) -> SeasonRows:
             TeamGame: team_games.join(find_quarterbacks(game_logs), on=TEAM_GAME_KEY),
             SeasonPlayer: season_players,
             PlayerGameLog: game_logs,
-            TeamPlay: build_team_plays(plays, play_logs),
-            PlayLog: play_logs,
+            TeamPlay: team_plays,
+            PlayLog: play_logs.merge(team_plays, on=TEAM_PLAY_KEY),
         },
         source_player_ids=sources.list_player_ids(),
         is_last_week_complete=bool(last_week_game_ids.isin(complete_game_ids).all()),

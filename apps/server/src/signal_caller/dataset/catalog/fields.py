@@ -3,7 +3,7 @@
 Validation, SQL, Ask and the app's pickers all read this table, so a new field is one entry.
 """
 
-from sqlalchemy import case
+from sqlalchemy import SmallInteger, case, column
 
 from signal_caller.dataset.catalog.field_types import (
     CategoricalField,
@@ -13,7 +13,7 @@ from signal_caller.dataset.catalog.field_types import (
     NumericField,
 )
 from signal_caller.dataset.catalog.stats import STATS
-from signal_caller.dataset.models import Game, PlayerGameLog, TeamGame, TeamPlay
+from signal_caller.dataset.models import Game, PlayerGameLog, TeamGame
 from signal_caller.dataset.teams import TEAMS
 from signal_caller.errors import InvalidParameterError
 
@@ -187,12 +187,13 @@ GAME_FIELDS: list[Field] = [
     ),
 ]
 
+# These columns name no table, because they are read from both `TeamPlay` and `PlayLog`.
 PLAY_FIELDS: list[Field] = [
     CategoricalField(
         id="quarter",
         label="Quarter",
         group="situation",
-        column=TeamPlay.quarter,
+        column=column("quarter", SmallInteger),
         granularity="play",
         levels=(
             *(Level(quarter, f"Q{quarter}", f"in Q{quarter}") for quarter in (1, 2, 3, 4)),
@@ -204,7 +205,7 @@ PLAY_FIELDS: list[Field] = [
         id="down",
         label="Down",
         group="situation",
-        column=TeamPlay.down,
+        column=column("down", SmallInteger),
         granularity="play",
         levels=tuple(
             Level(down, f"{ordinal} down", f"on {ordinal} down")
@@ -216,7 +217,7 @@ PLAY_FIELDS: list[Field] = [
         id="yardsToGo",
         label="Yards to go",
         group="situation",
-        column=TeamPlay.yards_to_go,
+        column=column("yards_to_go", SmallInteger),
         granularity="play",
         slider_range=(1, 20),
         default_split=(None, 3),
@@ -226,8 +227,8 @@ PLAY_FIELDS: list[Field] = [
         label="Trailing or leading",
         group="score",
         column=case(
-            (TeamPlay.score_margin < 0, "trailing"),
-            (TeamPlay.score_margin > 0, "leading"),
+            (column("score_margin", SmallInteger) < 0, "trailing"),
+            (column("score_margin", SmallInteger) > 0, "leading"),
             else_="tied",
         ),
         granularity="play",
@@ -243,7 +244,7 @@ PLAY_FIELDS: list[Field] = [
         id="scoreMargin",
         label="Score margin",
         group="score",
-        column=TeamPlay.score_margin,
+        column=column("score_margin", SmallInteger),
         granularity="play",
         slider_range=(-28, 28),
         default_split=(None, -7),
