@@ -3,7 +3,13 @@
 from dataclasses import dataclass
 
 from signal_caller.account.models import Plan
-from signal_caller.dataset.catalog.stats import MAIN_STAT_IDS, STATS, Stat, get_stat
+from signal_caller.dataset.catalog.stats import (
+    MAIN_STAT_IDS,
+    SCORING_STAT_IDS,
+    STATS,
+    Stat,
+    get_stat,
+)
 from signal_caller.dataset.conditions import Condition
 from signal_caller.dataset.filters import compile_filters
 from signal_caller.dataset.schemas import PlayerSummary
@@ -29,20 +35,20 @@ class ScenarioQuestion:
         return has_play_filter or self.sides.is_play_level
 
     @property
-    def position_stats(self) -> list[Stat]:
-        """The position's stats that exist at the question's level, in catalog order."""
+    def common_stats(self) -> list[Stat]:
+        """The scoring stats and the position's main stats that exist at the question's level."""
+        common_ids = SCORING_STAT_IDS + MAIN_STAT_IDS[self.player.position]
         return [
             stat
             for stat in STATS.values()
-            if self.player.position in stat.positions
-            and (stat.granularity == "play" or not self.is_play_level)
+            if stat.id in common_ids and (stat.granularity == "play" or not self.is_play_level)
         ]
 
     @property
     def related_stats(self) -> list[Stat]:
         """The position's main stats other than `stat`."""
         main_ids = MAIN_STAT_IDS[self.player.position]
-        return [stat for stat in self.position_stats if stat.id in main_ids and stat != self.stat]
+        return [stat for stat in self.common_stats if stat.id in main_ids and stat != self.stat]
 
 
 def resolve_question(spec: ScenarioSpec, plan: Plan, snapshot: DatasetSnapshot) -> ScenarioQuestion:

@@ -61,8 +61,8 @@ def _build_query(question: ScenarioQuestion) -> ObservationQuery:
         include_playoffs=spec.include_playoffs,
         filters=question.filters,
         stats=[question.stat],
-        # More than the result needs, so that one compiled statement serves every target stat.
-        extra_stats=question.position_stats,
+        # More than the result needs, so that one compiled statement serves most target stats.
+        extra_stats=question.common_stats,
         extra_columns=game_columns,
     )
     if sides.is_play_level:
