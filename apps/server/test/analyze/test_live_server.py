@@ -167,6 +167,28 @@ def test_position_group_that_waits_too_long_gets_server_busy(client, release_eve
         assert get_stream_error(client, build_spec("RB"))["code"] == "server_busy"
 
 
+def test_slot_stays_taken_until_the_fit_of_a_disconnected_client_ends(
+    app, server, client, monkeypatch
+):
+    fit_barrier = threading.Barrier(2, timeout=TIMEOUT_SECONDS)
+
+    def fit_between_barriers(question, design):
+        fit_barrier.wait()
+        fit_barrier.wait()
+        return fit_analysis(question, design)
+
+    app.dependency_overrides[get_fit_function] = lambda: fit_between_barriers
+    with open_stream(client, build_spec("WR")):
+        fit_barrier.wait()
+    wait_until(lambda: not server.server_state.connections, TIMEOUT_SECONDS)
+    monkeypatch.setattr(concurrency, "QUEUE_TIMEOUT_SECONDS", 0.05)
+
+    error = get_stream_error(client, build_spec("RB"))
+    fit_barrier.wait()
+
+    assert error["code"] == "server_busy"
+
+
 def test_running_app_limits_blas_to_one_thread(app):
     async def inspect_worker_thread():
         async with app.router.lifespan_context(app):

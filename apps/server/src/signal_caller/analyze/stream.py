@@ -3,6 +3,7 @@
 import logging
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
+from functools import partial
 
 from anyio import to_thread
 from fastapi import Request
@@ -10,7 +11,7 @@ from pydantic import BaseModel
 from sqlalchemy.orm import Session, sessionmaker
 from sse_starlette import ServerSentEvent
 
-from signal_caller.analyze.concurrency import acquire_analysis_slot
+from signal_caller.analyze.concurrency import get_analysis_pool
 from signal_caller.analyze.question import AnalysisQuestion
 from signal_caller.analyze.schemas import AnalysisStep
 from signal_caller.analyze.service import FitAnalysis, load_design
@@ -30,14 +31,17 @@ class AnalysisStream:
     fit_analysis: FitAnalysis
 
     async def generate_events(self) -> AsyncIterator[ServerSentEvent]:
+        pool = get_analysis_pool(self.question)
         try:
-            async with acquire_analysis_slot(self.question):
-                design = await to_thread.run_sync(load_design, self.session_factory, self.question)
+            async with pool.acquire_slot():
+                design = await pool.run_in_thread(
+                    partial(load_design, self.session_factory, self.question)
+                )
                 step = AnalysisStep(
                     step="dataLoaded", n=len(design.response), coefficient_count=len(design.terms)
                 )
                 yield _build_event("step", step)
-                result = await to_thread.run_sync(self.fit_analysis, self.question, design)
+                result = await pool.run_in_thread(partial(self.fit_analysis, self.question, design))
                 # The slot bounds memory, so a slow reader must not keep the design alive.
                 del design
             yield _build_event("step", step.model_copy(update={"step": "modelFit"}))
