@@ -25,7 +25,8 @@ def run_api_process(
 ) -> AbstractContextManager[ApiProcess]:
     command = [sys.executable, "-m", "uvicorn", "signal_caller.main:app", "--log-level=warning"]
     environment = build_api_environment(database_url, jwt_secret)
-    return run_server_process([*command, f"--workers={worker_count}"], environment)
+    options = [f"--workers={worker_count}", "--timeout-keep-alive=75"]
+    return run_server_process(command + options, environment)
 
 
 @contextmanager
