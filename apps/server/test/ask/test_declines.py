@@ -15,6 +15,7 @@ from test.ask.league import ask_question, parse_spec
         ("Chase on 20+ yard catches", "more than one stat"),
         ("Does Chase go cold on the road?", "the game before"),
         ("Should I bench Goff outdoors?", "lineup calls"),
+        ("Barkley before and after the trade", "Name a team"),
         ("Goff when favored by 7", "Betting odds are not in the dataset"),
         ("Chase over 5.5 receptions at home", "Betting odds are not in the dataset"),
         ("LeBron points without AD", "another sport"),

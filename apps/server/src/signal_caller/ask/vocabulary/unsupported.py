@@ -137,6 +137,11 @@ PATTERNS_BY_DECLINE = {
         "(?:backup|back up|rookie|new|old|another|2nd string) (?:qbs?|rb|wr)|backups?",
         "(?:former|old|new|previous|ex) teams?|revenge games?|(?<!division )rivals?|rivalry",
     ],
+    Decline(
+        "Which team do you mean?", "Name a team in place of the trade, as in “with the Jets”."
+    ): [
+        "(?:before|after|since|pre|post) (?:the |his )?trade",
+    ],
     Decline("Which weather do you mean?", "Try cold, heat, wind, or rain and snow."): [
         "(?:bad|good|poor|nice|inclement|nasty|ugly|rough|harsh|fair|clear) (?:weather|conditions)",
         "weather|the elements|sunny|cloudy|fog|foggy|humid|humidity|storms?|wind ?chill",
