@@ -49,9 +49,7 @@ function RecentPlayers({ isTyping, onSelect }: SelectionProps & { isTyping: bool
       players={players}
       onSelect={onSelect}
       header={isTyping && players.length > 0 && <Text tone="muted">{SEARCH_HINT}</Text>}
-      empty={
-        <EmptyState icon={SearchIcon} title="Find any QB, RB, WR, TE or K" message={SEARCH_HINT} />
-      }
+      empty={<EmptyState icon={SearchIcon} title="Any QB, RB, WR, TE or K" message={SEARCH_HINT} />}
     />
   );
 }

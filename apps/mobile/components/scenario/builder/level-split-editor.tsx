@@ -38,7 +38,7 @@ export function LevelSplitEditor({ field, scope, values, onChange }: LevelSplitE
         {levels.length > 2 && (
           <TextLink
             size="small"
-            label={isMultiple ? "Pick one" : "Pick several"}
+            label={isMultiple ? "Pick just one" : "Pick several"}
             onPress={toggleSelectionMode}
           />
         )}

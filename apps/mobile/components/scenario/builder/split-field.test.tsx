@@ -108,10 +108,10 @@ describe("a field with many levels", () => {
     expect(onChange).toHaveBeenCalledWith({ fieldId: "dayOfWeek", values: ["Thursday", "Monday"] });
   });
 
-  test("keeps its first level after Pick one", async () => {
+  test("keeps its first level after Pick just one", async () => {
     const onChange = await renderField({ fieldId: "down", values: [3, 4] });
 
-    await pressControl("button", "Pick one");
+    await pressControl("button", "Pick just one");
 
     expect(onChange).toHaveBeenCalledWith({ fieldId: "down", values: [3] });
   });
