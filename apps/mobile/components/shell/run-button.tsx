@@ -31,11 +31,12 @@ export function RunButton({
   const isElite = useIsElite();
   const now = useCurrentMinute();
   const isAtLimit = useUsage()?.[kind].remaining === 0 && !isRunning && !isRetry;
+  const resetText = `resets in ${formatTimeUntilReset(now)}`.replaceAll(" ", "\u00a0");
 
   return (
     <YStack>
       <Button
-        label={isAtLimit ? `Limit reached — resets in ${formatTimeUntilReset(now)}` : label}
+        label={isAtLimit ? `Limit reached — ${resetText}` : label}
         onPress={onPress}
         isLoading={isRunning}
         isDisabled={disabled || isAtLimit || !isOnline}
